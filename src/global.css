@@ -1,0 +1,3 @@
+@import 'tailwindcss' source('.');
+@import 'uniwind';
+@import './shared/ui/theme/tokens.css';
