@@ -1,0 +1,3 @@
+export function useCanDraw(): boolean {
+  return true
+}

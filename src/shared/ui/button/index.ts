@@ -1,0 +1,3 @@
+export { Button } from './button'
+export { IconButton } from './icon-button'
+export { Touchable, type TouchableProps } from './touchable'

@@ -1,0 +1,39 @@
+import type { PropsWithChildren, ReactElement } from 'react'
+import { View, type ViewProps } from 'react-native'
+
+import { cn } from '@/shared/lib/cn'
+
+import { Text } from '../text'
+
+export const INPUT_CLASSES =
+  'min-h-12 min-w-0 rounded-2xl border border-outline bg-card px-3.5 py-2 font-book text-base text-ink focus:border-accent'
+
+export function FieldError({ message }: { message?: string }): ReactElement | null {
+  if (!message) return null
+  return (
+    <Text variant="detail" role="alert" className="text-bad">
+      {message}
+    </Text>
+  )
+}
+
+interface FieldProps extends ViewProps {
+  label: string
+  error?: string
+}
+
+export function Field({ label, error, className, children }: FieldProps): ReactElement {
+  return (
+    <View className={cn('gap-1', className)}>
+      <Text variant="label" className="text-muted">
+        {label}
+      </Text>
+      {children}
+      <FieldError message={error} />
+    </View>
+  )
+}
+
+export function FieldRow({ children }: PropsWithChildren): ReactElement {
+  return <View className="flex-row items-start gap-3">{children}</View>
+}

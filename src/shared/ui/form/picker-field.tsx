@@ -1,0 +1,83 @@
+import { Picker } from '@react-native-picker/picker'
+import { useState, type ReactElement, type ReactNode } from 'react'
+import { Keyboard, Platform, View } from 'react-native'
+
+import { Touchable } from '../button'
+import { Icon } from '../icon'
+import { Text } from '../text'
+import { useColor } from '../theme'
+import { Field } from './field'
+
+interface PickerFieldProps {
+  label: string
+  testID: string
+  options: { id: string; name: string }[]
+  value: string
+  after?: ReactNode
+  onChange: (id: string) => void
+}
+
+const COVER = { position: 'absolute', width: '100%', height: '100%', opacity: 0 } as const
+
+/** Android and browsers open a menu from an unseen picker over the box. iOS unfolds its wheel. */
+export function PickerField(props: PickerFieldProps): ReactElement {
+  const { label, testID, options, value, after, onChange } = props
+  const [isWheelShown, setWheelShown] = useState(false)
+  const ink = useColor('ink')
+  const hasWheel = Platform.OS === 'ios'
+  const chosen = options.find((option) => option.id === value)?.name
+
+  const picker = (
+    <Picker
+      testID={testID}
+      accessibilityLabel={label}
+      selectedValue={value}
+      style={hasWheel ? undefined : COVER}
+      itemStyle={{ color: ink }}
+      onValueChange={(id) => onChange(id)}
+    >
+      {options.map(({ id, name }) => (
+        <Picker.Item key={id} value={id} label={name} />
+      ))}
+    </Picker>
+  )
+  const face = (
+    <View
+      aria-hidden
+      className="min-h-12 flex-row items-center gap-1 rounded-2xl border border-outline px-3.5"
+    >
+      <Text className="flex-1 py-2">{chosen}</Text>
+      <Icon name="chevron-down" size={16} className="text-muted" />
+    </View>
+  )
+
+  const handleUnfold = (): void => {
+    Keyboard.dismiss()
+    setWheelShown(!isWheelShown)
+  }
+
+  return (
+    <Field label={label}>
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="shrink grow basis-28">
+          {hasWheel ? (
+            <Touchable
+              aria-label={`${label}: ${chosen}`}
+              aria-expanded={isWheelShown}
+              onPress={handleUnfold}
+            >
+              {face}
+            </Touchable>
+          ) : (
+            <>
+              {face}
+              {picker}
+            </>
+          )}
+        </View>
+        {after}
+      </View>
+      {isWheelShown && picker}
+    </Field>
+  )
+}

@@ -1,0 +1,23 @@
+import type { PropsWithChildren, ReactElement } from 'react'
+
+import { IconButton } from '../button'
+import { LimitedText, Text } from '../text'
+import { goBack } from './go-back'
+
+const SHORT_TITLE = 20
+
+export function TopBar({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+  return (
+    <LimitedText className="flex-row items-center p-1">
+      <IconButton icon="chevron-back" label="Back" testID="back" onPress={goBack} />
+      <Text
+        variant={title.length > SHORT_TITLE ? 'strong' : 'heading'}
+        role="heading"
+        className="flex-1 font-heavy"
+      >
+        {title}
+      </Text>
+      {children}
+    </LimitedText>
+  )
+}

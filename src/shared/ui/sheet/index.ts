@@ -1,0 +1,8 @@
+export { askToConfirm } from './confirm-sheet'
+export { FormSheet } from './form-sheet'
+export { showMenu, type MenuEntry } from './menu-sheet'
+export { Sheet } from './sheet'
+export { SheetHost } from './sheet-host'
+export { SheetInput, type SheetInputProps } from './sheet-input'
+export { showSheet, useCloseOwnSheet } from './sheet-store'
+export { useReveal } from './sheet-scroll'

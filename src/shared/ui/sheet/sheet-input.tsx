@@ -1,0 +1,32 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet'
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ComponentRef,
+  type ReactElement,
+  type Ref,
+} from 'react'
+import type { TextInputProps } from 'react-native'
+import { withUniwind } from 'uniwind'
+
+import { useSheet } from './sheet-store'
+
+const StyledInput = withUniwind(BottomSheetTextInput)
+
+export interface SheetInputProps extends TextInputProps {
+  ref?: Ref<{ focus: () => void }>
+}
+
+export function SheetInput({ ref, autoFocus, ...inputProps }: SheetInputProps): ReactElement {
+  const input = useRef<ComponentRef<typeof BottomSheetTextInput>>(null)
+  const isOpen = useSheet(({ phase }) => phase === 'open')
+  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), [])
+
+  // The sheet does not make room for a keyboard that appears while it is still rising.
+  useEffect(() => {
+    if (autoFocus && isOpen) input.current?.focus()
+  }, [autoFocus, isOpen])
+
+  return <StyledInput ref={input} {...inputProps} />
+}

@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react'
+import { Keyboard } from 'react-native'
+import { create } from 'zustand'
+
+interface SheetState {
+  content: ReactElement | null
+  key: number
+  phase: 'opening' | 'open' | 'closing'
+}
+
+export const useSheet = create<SheetState>(() => ({ content: null, key: 0, phase: 'open' }))
+
+/** One sheet shows at a time: this replaces any other. */
+export function showSheet(content: ReactElement): void {
+  Keyboard.dismiss()
+  useSheet.setState(({ key }) => ({ content, key: key + 1, phase: 'opening' }))
+}
+
+export function markSheetOpen(): void {
+  if (useSheet.getState().phase === 'opening') useSheet.setState({ phase: 'open' })
+}
+
+export function closeSheet(): void {
+  Keyboard.dismiss()
+  useSheet.setState({ phase: 'closing' })
+}
+
+/** For a slow save: by its end another sheet may be showing. */
+export function useCloseOwnSheet(): () => void {
+  const [key] = useState(useSheet.getState().key)
+  return () => {
+    if (useSheet.getState().key === key) closeSheet()
+  }
+}
+
+export function removeSheet(): void {
+  useSheet.setState({ content: null })
+}

@@ -1,0 +1,3 @@
+export { FitText } from './fit-text'
+export { LimitedText, TEXT_SCALE_LIMIT } from './limited-text'
+export { Text } from './text'

@@ -1,0 +1,8 @@
+import { useCSSVariable } from 'uniwind'
+
+type Token = 'page' | 'card' | 'ink' | 'outline' | 'good' | 'warn' | 'bad' | 'track' | 'accent'
+
+/** For libraries that take a colour and not a class. */
+export function useColor(token: Token): string {
+  return String(useCSSVariable(`--color-${token}`) ?? 'transparent')
+}

@@ -1,0 +1,31 @@
+import { useEffect, type ReactElement } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { LimitedText, Text } from '../text'
+import { hideToast, useToast } from './toast-store'
+
+const TOAST_MS = 4000
+
+/** Over the title, clear of the rows, the keyboard and a sheet's buttons. Touches pass through. */
+export function ToastHost(): ReactElement | null {
+  const { toast } = useToast()
+  const top = useSafeAreaInsets().top + 6
+
+  useEffect(() => {
+    const timer = toast ? setTimeout(hideToast, TOAST_MS) : undefined
+    return () => clearTimeout(timer)
+  }, [toast])
+  useEffect(() => hideToast, [])
+
+  if (!toast) return null
+  return (
+    <View className="pointer-events-none absolute inset-x-4 items-center" style={{ top }}>
+      <LimitedText role="alert" testID="toast" className="rounded-3xl bg-toast px-5 py-3">
+        <Text variant="label" className="text-center text-on-toast">
+          {toast.message}
+        </Text>
+      </LimitedText>
+    </View>
+  )
+}

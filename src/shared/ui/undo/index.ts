@@ -1,0 +1,2 @@
+export { UndoButton } from './undo-button'
+export { offerUndo, withdrawUndo } from './undo-store'
