@@ -1,0 +1,50 @@
+import { plainDigits, withoutCurrency } from '@/shared/lib/money'
+import { UNIT_IDS } from '@/shared/storage'
+
+import type { Basis } from '../price-basis'
+import type { UnitFinder } from './unit-words'
+
+export interface PricePart {
+  /** The line before the "@". */
+  head: string
+  number: string
+  /** What follows the number, such as "/kg" or " for all". */
+  suffix: string
+}
+
+const SUFFIX = /(?: ?\/.*| per .*| ?(?:each|ea\.?|for all|total))$/i
+const TIME_OF_DAY = /^\d{1,2}(?::\d\d|(?:[:.]\d\d)? ?[ap]\.?m\b)/i
+
+/** Undefined unless the text after the last "@" is meant as a price. */
+export function splitPrice(text: string, currency: string): PricePart | undefined {
+  const plain = plainDigits(text)
+  const at = plain.lastIndexOf('@')
+  if (at < 0) return undefined
+  const tail = text.slice(at + 1).trim()
+  const suffix = SUFFIX.exec(tail)?.[0] ?? ''
+  const number = plainDigits(tail.slice(0, tail.length - suffix.length))
+  const isPrice = /^(?:-|\p{Sc})* ?[.,]?\d/u.test(withoutCurrency(number, currency))
+  const isMeant = tail === '' || (isPrice && !TIME_OF_DAY.test(number))
+  return isMeant ? { head: text.slice(0, at).trim(), number, suffix } : undefined
+}
+
+function perText(suffix: string): string {
+  return suffix.replace(/^ ?(?:\/|per) ?/i, '').trim()
+}
+
+/** The unit named by a suffix such as "/kg". */
+export function suffixUnit(suffix: string, findUnit: UnitFinder): string | undefined {
+  const match = findUnit(perText(suffix), true)
+  return match?.rest === '' ? match.unitId : undefined
+}
+
+/** Undefined when the suffix does not suit the item's unit. */
+export function basisOf(suffix: string, unitId: string, findUnit: UnitFinder): Basis | undefined {
+  const per = perText(suffix).toLowerCase()
+  const perUnit = suffixUnit(suffix, findUnit)
+  if (perUnit === unitId || /^(?:|each|ea\.?|unit)$/.test(per)) return 'unit'
+  if (per === 'for all' || per === 'total') return 'all'
+  if (unitId === UNIT_IDS.g && perUnit === UNIT_IDS.kg) return 'kg'
+  if (unitId === UNIT_IDS.g && /^100 ?g$/.test(per)) return '100g'
+  return unitId === UNIT_IDS.oz && perUnit === UNIT_IDS.lbs ? 'lb' : undefined
+}

@@ -1,0 +1,81 @@
+import { tidyText } from '@/shared/lib/text'
+import {
+  CATEGORY_IDS,
+  Refusal,
+  UNIT_IDS,
+  required,
+  type Action,
+  type Change,
+  type Data,
+} from '@/shared/storage'
+
+import { LABEL_KINDS, labelProblem, type LabelKind } from './labels'
+
+// "Other" sorts after every category that is added later.
+const LAST = 1_000_000
+
+/** Built-ins cannot be deleted, so an empty table means a first launch. */
+export const seedLabels: Action = (data) => {
+  if (data.categories.size > 0) return { changes: [] }
+  const categories = Object.entries(CATEGORY_IDS).map(([name, id], index) => ({
+    id,
+    name,
+    builtIn: true,
+    sortIndex: id === CATEGORY_IDS.Other ? LAST : index,
+  }))
+  const units = Object.entries(UNIT_IDS).map(([label, id]) => ({ id, label, builtIn: true }))
+  return {
+    changes: [
+      { op: 'insert', table: 'categories', rows: categories },
+      { op: 'insert', table: 'units', rows: units },
+    ],
+  }
+}
+
+function checkedName(data: Data, kind: LabelKind, text: string, ownId?: string): string {
+  const problem = labelProblem(data, kind, text, ownId)
+  if (problem) throw new Refusal(problem)
+  return tidyText(text)
+}
+
+export function addLabel(kind: LabelKind, text: string): Action {
+  return (data, env) => {
+    const name = checkedName(data, kind, text)
+    const row = { id: env.newId(), builtIn: false }
+    const taken = [...data.categories.values()].map((category) => category.sortIndex)
+    const sortIndex = Math.max(...taken.filter((index) => index < LAST)) + 1
+    const change: Change =
+      kind === 'unit'
+        ? { op: 'insert', table: 'units', rows: [{ ...row, label: name }] }
+        : { op: 'insert', table: 'categories', rows: [{ ...row, name, sortIndex }] }
+    return { changes: [change], createdId: row.id }
+  }
+}
+
+export function renameLabel(kind: LabelKind, id: string, text: string): Action {
+  return (data) => {
+    const name = checkedName(data, kind, text, id)
+    const change: Change =
+      kind === 'unit'
+        ? { op: 'update', table: 'units', where: { id }, set: { label: name } }
+        : { op: 'update', table: 'categories', where: { id }, set: { name } }
+    return { changes: [change] }
+  }
+}
+
+export function deleteLabel(kind: LabelKind, id: string): Action {
+  const { table, column, fallbackId } = LABEL_KINDS[kind]
+  return (data) => {
+    if (required(data[table].get(id), kind).builtIn) {
+      throw new Refusal(`A built-in ${kind} can only be renamed`)
+    }
+    const move = { op: 'update', where: { [column]: id }, set: { [column]: fallbackId } } as const
+    return {
+      changes: [
+        { ...move, table: 'items' },
+        { ...move, table: 'templateItems' },
+        { op: 'delete', table, where: { id } },
+      ],
+    }
+  }
+}

@@ -1,0 +1,7 @@
+export { feel } from './model/feel'
+export {
+  loadPreferences,
+  savePreferences,
+  useMoneyStyle,
+  usePreferences,
+} from './model/preferences'

@@ -1,0 +1,88 @@
+import {
+  Refusal,
+  editableList,
+  needing,
+  required,
+  type Action,
+  type Data,
+  type Plan,
+  type ShoppingList,
+} from '@/shared/storage'
+
+import type { BinEntry } from './bin'
+import { updateList } from './list-actions'
+import { activeLists } from './list-order'
+
+const MAX_PINS = 10
+
+function arePinsFull(data: Data): boolean {
+  return activeLists(data.lists).filter((list) => list.pinned).length >= MAX_PINS
+}
+
+export function setPinned(id: string, pinned: boolean): Action {
+  return (data, { now }) => {
+    if (editableList(data, id).pinned === pinned) return { changes: [] }
+    if (pinned && arePinsFull(data)) {
+      throw new Refusal(`You can pin up to ${MAX_PINS} lists. Unpin one first.`)
+    }
+    return { changes: [updateList(id, { pinned, pinnedAt: pinned ? now : null })] }
+  }
+}
+
+export function archiveList(id: string): Action {
+  return (data, { now }) => {
+    editableList(data, id)
+    const changes = [updateList(id, { status: 'archived', archivedAt: now })]
+    return { changes, notice: 'Moved to Archive' }
+  }
+}
+
+/** `archivedAt` stays, so that a restore knows where the list came from. */
+export function deleteList(id: string): Action {
+  return (_data, { now }) => ({
+    changes: [updateList(id, { status: 'deleted', deletedAt: now })],
+    notice: 'Moved to the Recycle Bin',
+  })
+}
+
+function activate(data: Data, { id, pinned }: ShoppingList): Plan {
+  const active = { status: 'active', archivedAt: null, deletedAt: null } as const
+  if (pinned && arePinsFull(data)) {
+    return {
+      changes: [updateList(id, { ...active, pinned: false, pinnedAt: null })],
+      notice: `Restored unpinned: ${MAX_PINS} lists are already pinned`,
+    }
+  }
+  return { changes: [updateList(id, active)], notice: 'Restored to Lists' }
+}
+
+export function unarchiveList(id: string): Action {
+  return needing({ kind: 'list', id }, (data) => {
+    const list = required(data.lists.get(id), 'list')
+    return list.status === 'archived' ? activate(data, list) : { changes: [] }
+  })
+}
+
+function undelete(data: Data, list: ShoppingList): Plan {
+  if (list.status !== 'deleted') return { changes: [] }
+  if (!list.archivedAt) return activate(data, list)
+  const changes = [updateList(list.id, { status: 'archived', deletedAt: null })]
+  return { changes, notice: 'Restored to Archive' }
+}
+
+/** An item brings its deleted list back with it, and may return to an archived one. */
+export function restoreFromBin({ kind, id, listId }: BinEntry): Action {
+  return needing({ kind: 'list', id: listId }, (data, { now }) => {
+    const list = required(data.lists.get(listId), 'list')
+    const plan = undelete(data, list)
+    if (kind === 'list') return plan
+    return {
+      changes: [
+        ...plan.changes,
+        { op: 'update', table: 'items', where: { listId, id }, set: { deletedAt: null } },
+        updateList(listId, { updatedAt: now }),
+      ],
+      notice: plan.notice ?? `Restored to ${list.name}`,
+    }
+  })
+}

@@ -1,0 +1,47 @@
+import { useEffect, useState, type ReactElement } from 'react'
+import { View } from 'react-native'
+import { useSharedValue, withTiming } from 'react-native-reanimated'
+
+import { useCanDraw } from '@/shared/device/drawing'
+import { EASE_OUT } from '@/shared/ui/theme'
+
+import type { Standing } from '../model/standing'
+import { BarCanvas } from './bar-canvas'
+import { barShapeOf } from './bar-shape'
+import { LEVEL_LOOKS } from './level-looks'
+
+interface BudgetBarProps {
+  standing: Standing
+  /** For cards, where nothing is ticked while the bar is in view. */
+  isStill?: boolean
+  testID?: string
+}
+
+export function BudgetBar({ standing, isStill = false, testID }: BudgetBarProps): ReactElement {
+  const [width, setWidth] = useState(0)
+  const canDraw = useCanDraw()
+  const { spent, planned, budget, hue } = barShapeOf(standing)
+  const shape = useSharedValue({ spent, planned, budget, hue })
+
+  useEffect(() => {
+    const target = { spent, planned, budget, hue }
+    shape.set(isStill ? target : withTiming(target, EASE_OUT))
+  }, [shape, isStill, spent, planned, budget, hue])
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Budget used"
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.min(100, standing.percent)}
+      aria-valuetext={`${LEVEL_LOOKS[standing.level].words}, ${standing.percent}% of budget`}
+      testID={testID}
+      className="pointer-events-none h-4"
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
+      {canDraw && width > 0 && <BarCanvas shape={shape} width={width} isStill={isStill} />}
+    </View>
+  )
+}
