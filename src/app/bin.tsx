@@ -1,0 +1,1 @@
+export { RecycleBinScreen as default } from '@/pages/recycle-bin'

@@ -1,0 +1,1 @@
+export { BulkAddScreen as default } from '@/pages/bulk-add'

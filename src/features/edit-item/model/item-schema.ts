@@ -1,0 +1,47 @@
+import * as z from 'zod/mini'
+
+import { priceDefaults, pricingSchema, toPricing, type PriceValues } from '@/entities/item'
+import { ONE, type MoneyStyle } from '@/shared/lib/money'
+import { TEXT_LIMITS, textSchema, tidyText } from '@/shared/lib/text'
+import { UNIT_IDS, type LineFields } from '@/shared/storage'
+
+const details = z.object({
+  name: textSchema(TEXT_LIMITS.itemName),
+  categoryId: z.nullable(z.string()),
+  aisle: textSchema(TEXT_LIMITS.aisle),
+  note: textSchema(TEXT_LIMITS.note),
+})
+
+export type ItemValues = z.infer<typeof details> & PriceValues
+
+const BLANK: LineFields = {
+  name: '',
+  quantity: ONE,
+  unitId: UNIT_IDS.pcs,
+  unitPrice: null,
+  categoryId: null,
+  aisle: null,
+  note: null,
+}
+
+export function itemSchema(style: MoneyStyle): z.ZodMiniType<ItemValues, ItemValues> {
+  return z.intersection(details, pricingSchema(style))
+}
+
+export function itemDefaults(style: MoneyStyle, line = BLANK): ItemValues {
+  const { name, categoryId, aisle, note } = line
+  return { name, categoryId, aisle: aisle ?? '', note: note ?? '', ...priceDefaults(line, style) }
+}
+
+export function toLineFields(values: ItemValues, style: MoneyStyle): LineFields | null {
+  const pricing = toPricing(values, style)
+  return (
+    pricing && {
+      ...pricing,
+      name: tidyText(values.name),
+      categoryId: values.categoryId,
+      aisle: tidyText(values.aisle) || null,
+      note: tidyText(values.note) || null,
+    }
+  )
+}

@@ -1,0 +1,1 @@
+export { exportPdf, shareAsText } from './model/share-list'

@@ -1,0 +1,1 @@
+export { BulkAddScreen } from './ui/bulk-add-screen'

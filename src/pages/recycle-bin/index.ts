@@ -1,0 +1,1 @@
+export { RecycleBinScreen } from './ui/recycle-bin-screen'

@@ -1,0 +1,1 @@
+export { TemplateDetailScreen } from './ui/template-detail-screen'

@@ -1,0 +1,37 @@
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { ListSheet } from '@/features/edit-list'
+import { cn } from '@/shared/lib/cn'
+import { countOf } from '@/shared/lib/text'
+import { useData, type Template } from '@/shared/storage'
+import { Button, Touchable } from '@/shared/ui/button'
+import { showSheet } from '@/shared/ui/sheet'
+import { Text } from '@/shared/ui/text'
+import { paletteOf } from '@/shared/ui/theme'
+
+export function TemplateCard({ template }: { template: Template }): ReactElement {
+  const count = useData((data) => data.templateItems.get(template.id)?.size ?? 0)
+  const { tint } = paletteOf(template.paletteId)
+  return (
+    <View className={cn('flex-row flex-wrap items-center justify-end rounded-3xl', tint)}>
+      <Touchable
+        testID="template-card"
+        className="grow basis-40 py-5 pr-2 pl-5"
+        onPress={() => router.navigate(`/template/${template.id}`)}
+      >
+        <Text variant="heading" className="leading-tight">
+          {template.name}
+        </Text>
+        <Text variant="detail">{countOf(count, 'item')}</Text>
+      </Touchable>
+      <Button
+        variant="soft"
+        label="Create list"
+        className="my-3 mr-4 bg-card"
+        onPress={() => showSheet(<ListSheet template={template} />)}
+      />
+    </View>
+  )
+}

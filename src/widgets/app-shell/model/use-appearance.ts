@@ -1,0 +1,24 @@
+import { Outfit_400Regular } from '@expo-google-fonts/outfit/400Regular'
+import { Outfit_600SemiBold } from '@expo-google-fonts/outfit/600SemiBold'
+import { Outfit_700Bold } from '@expo-google-fonts/outfit/700Bold'
+import { loadAsync } from 'expo-font'
+import { useEffect, useLayoutEffect, useState } from 'react'
+import { Uniwind } from 'uniwind'
+
+import { loadPreferences, usePreferences } from '@/entities/preference'
+import { ICON_FONT } from '@/shared/ui/icon'
+
+const FONTS = { Outfit_400Regular, Outfit_600SemiBold, Outfit_700Bold, ...ICON_FONT }
+
+/** True once the fonts and the saved theme are in place. */
+export function useAppearance(): boolean {
+  const [isReady, setReady] = useState(false)
+  const theme = usePreferences((preferences) => preferences.theme)
+
+  useLayoutEffect(() => Uniwind.setTheme(theme), [theme])
+  useEffect(() => {
+    void Promise.allSettled([loadAsync(FONTS), loadPreferences()]).then(() => setReady(true))
+  }, [])
+
+  return isReady
+}

@@ -1,0 +1,32 @@
+import { Stack } from 'expo-router'
+import { preventAutoHideAsync } from 'expo-splash-screen'
+import type { ReactElement } from 'react'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+
+import { ErrorBoundary } from '@/shared/ui/error-boundary'
+import { SheetHost } from '@/shared/ui/sheet'
+import { useColor } from '@/shared/ui/theme'
+import { ToastHost } from '@/shared/ui/toast'
+
+import { FailureScreen } from './failure-screen'
+import { LedgerGate } from './ledger-gate'
+import { SystemBars } from './system-bars'
+
+void preventAutoHideAsync()
+
+export function AppShell(): ReactElement {
+  const backgroundColor = useColor('page')
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor }}>
+      <SystemBars />
+      <LedgerGate>
+        <ErrorBoundary fallback={(retry) => <FailureScreen failure="crashed" onRetry={retry} />}>
+          <SheetHost>
+            <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
+          </SheetHost>
+        </ErrorBoundary>
+        <ToastHost />
+      </LedgerGate>
+    </GestureHandlerRootView>
+  )
+}

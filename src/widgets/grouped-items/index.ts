@@ -1,0 +1,1 @@
+export { GroupedItems } from './ui/grouped-items'

@@ -1,0 +1,78 @@
+import { useCallback, useState, type ReactElement } from 'react'
+import { View, type GestureResponderEvent } from 'react-native'
+import { LinearTransition } from 'react-native-reanimated'
+import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list'
+import { scheduleOnRN } from 'react-native-worklets'
+
+import { MOTION_MS } from '@/shared/ui/theme'
+
+import { useBoard } from '../model/board'
+import type { Row } from '../model/rows'
+import { GroupHeading } from './group-heading'
+import { ItemRow } from './item-row'
+import { usePlatformProps } from './list-platform'
+import { useRevealAdded } from './use-reveal-added'
+
+const SINKING = LinearTransition.duration(MOTION_MS)
+
+function createRenderer(): (info: { item: Row }) => ReactElement {
+  return ({ item }) =>
+    item.kind === 'heading' ? (
+      <GroupHeading groupKey={item.groupKey} title={item.title} />
+    ) : (
+      <ItemRow id={item.id} />
+    )
+}
+
+export function RowList({ rows, header }: { rows: Row[]; header?: ReactElement }): ReactElement {
+  const { arrangement, move } = useBoard()
+  const { hold } = arrangement
+  const [renderRow, setRenderRow] = useState(createRenderer)
+
+  const handleTouch = (event: GestureResponderEvent): void =>
+    hold('touch', event.nativeEvent.touches.length > 0)
+  const handleDragStart = useCallback(() => {
+    'worklet'
+    scheduleOnRN(hold, 'drag', true)
+  }, [hold])
+  const handleDragEnd = useCallback(() => {
+    'worklet'
+    scheduleOnRN(hold, 'drag', false)
+  }, [hold])
+
+  const handleReorder = ({ from, to }: ReorderableListReorderEvent): void => {
+    move(from, to)
+    // Rows passed on the way to a clamped drop keep their offsets until they render again.
+    setRenderRow(createRenderer)
+  }
+
+  return (
+    <View
+      className="flex-1"
+      onTouchStart={handleTouch}
+      onTouchEnd={handleTouch}
+      onTouchCancel={() => hold('touch', false)}
+    >
+      <ReorderableList
+        testID="item-list"
+        data={rows}
+        keyExtractor={(row) => row.id}
+        renderItem={renderRow}
+        ListHeaderComponent={header}
+        ListFooterComponent={<View className="h-4" />}
+        itemLayoutAnimation={SINKING}
+        initialNumToRender={12}
+        maxToRenderPerBatch={6}
+        windowSize={11}
+        keyboardShouldPersistTaps="handled"
+        onReorder={handleReorder}
+        onDragStart={handleDragStart}
+        onDragEnd={handleDragEnd}
+        onScrollBeginDrag={() => hold('scroll', true)}
+        onScrollEndDrag={() => hold('scroll', false)}
+        {...useRevealAdded(arrangement)}
+        {...usePlatformProps(rows)}
+      />
+    </View>
+  )
+}

@@ -1,0 +1,1 @@
+export { ListCard } from './ui/list-card'

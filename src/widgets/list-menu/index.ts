@@ -1,0 +1,1 @@
+export { listCommands, type ListCommands } from './model/list-commands'

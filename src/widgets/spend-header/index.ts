@@ -1,0 +1,1 @@
+export { SpendHeader } from './ui/spend-header'

@@ -1,0 +1,1 @@
+export { TabsLayout } from './ui/tabs-layout'
