@@ -7,6 +7,6 @@ export async function removeLine(ledger: Ledger, owner: Owner, id: string): Prom
   const line = linesOf(ledger.store.getState(), owner).get(id)
   if (!line || line.deletedAt) return null
   feel('delete')
-  offerUndo(`Deleted ${line.name}`, () => void ledger.perform(putBackLine(owner, line)))
+  offerUndo('delete', line.name, () => void ledger.perform(putBackLine(owner, line)))
   return ledger.perform(deleteLine(owner, id))
 }

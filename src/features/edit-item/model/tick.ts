@@ -15,8 +15,9 @@ export function offerUndoCheck(
   line: { id: string; name: string },
   checked: boolean,
 ): void {
-  const label = `${checked ? 'Checked' : 'Unchecked'} ${line.name}`
-  offerUndo(label, () => check(ledger, owner, [line.id], !checked))
+  offerUndo(checked ? 'check' : 'uncheck', line.name, () =>
+    check(ledger, owner, [line.id], !checked),
+  )
 }
 
 export function toggleItem(ledger: Ledger, owner: Owner, id: string): void {
@@ -31,5 +32,5 @@ export function uncheckAll(ledger: Ledger, owner: Owner): void {
     .filter((line) => line.checked)
     .map((line) => line.id)
   check(ledger, owner, ids, false)
-  offerUndo(`Unchecked ${countOf(ids.length, 'item')}`, () => check(ledger, owner, ids, true))
+  offerUndo('uncheck', countOf(ids.length, 'item'), () => check(ledger, owner, ids, true))
 }

@@ -32,7 +32,7 @@ function Banner({ list, title, detail, command, testID }: BannerProps): ReactEle
   return (
     <LimitedText
       testID={testID}
-      className={cn('m-2 flex-row items-center gap-3 rounded-3xl p-3 pl-4', tint)}
+      className={cn('mx-3 my-2 flex-row items-center gap-3 rounded-3xl p-3 pl-4', tint)}
     >
       <View role="alert" className="flex-1">
         <Text variant="strong">{title}</Text>
@@ -49,7 +49,7 @@ export function FinishBanner({ list, style }: { list: TripList; style: MoneyStyl
   const standing = standingOf(tally, list.budget)
   const spent = formatMoney(tally.spent, style)
   const total = standing
-    ? `${spent} of ${formatMoney(standing.budget, style)} · ${standingText(standing, style)}`
+    ? `${spent} of ${formatMoney(standing.budget, style)}\n${standingText(standing, style)}`
     : `${spent} in total`
   const unpriced = tally.unpriced > 0 ? ` · ${tally.unpriced} with no price` : ''
   return (

@@ -49,7 +49,7 @@ export function Trip({ list }: { list: TripList }): ReactElement {
     <EmptyState
       icon="basket-outline"
       title="No items yet"
-      hint="Type one below, such as 2 kg apples @ 1.80"
+      hint={'Type one below, such as\n2 kg apples @ 1.80'}
     >
       <Button variant="soft" label="Paste a whole list" onPress={() => openBulkAdd(list.id)} />
     </EmptyState>

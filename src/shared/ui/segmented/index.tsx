@@ -27,10 +27,15 @@ export function Segmented<Value>(props: SegmentedProps<Value>): ReactElement {
             className="shrink grow py-1.5"
             onPress={() => props.onChange(value)}
           >
-            <View className={cn('grow justify-center rounded-3xl px-2.5', isChosen && 'bg-accent')}>
+            <View
+              className={cn(
+                'grow justify-center rounded-3xl border px-2.5',
+                isChosen ? 'border-accent bg-card' : 'border-transparent',
+              )}
+            >
               <Text
                 variant="label"
-                className={cn('text-center', isChosen ? 'text-on-accent' : 'text-muted')}
+                className={cn('text-center', isChosen ? 'text-accent' : 'text-muted')}
               >
                 {label}
               </Text>

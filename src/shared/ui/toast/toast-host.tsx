@@ -5,12 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { LimitedText, Text } from '../text'
 import { hideToast, useToast } from './toast-store'
 
-const TOAST_MS = 4000
+const TOAST_MS = 3500
 
 /** Over the title, clear of the rows, the keyboard and a sheet's buttons. Touches pass through. */
 export function ToastHost(): ReactElement | null {
   const { toast } = useToast()
-  const top = useSafeAreaInsets().top + 6
+  const top = useSafeAreaInsets().top + 4
 
   useEffect(() => {
     const timer = toast ? setTimeout(hideToast, TOAST_MS) : undefined
@@ -20,8 +20,12 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null
   return (
-    <View className="pointer-events-none absolute inset-x-4 items-center" style={{ top }}>
-      <LimitedText role="alert" testID="toast" className="rounded-3xl bg-toast px-5 py-3">
+    <View className="pointer-events-none absolute inset-x-3" style={{ top }}>
+      <LimitedText
+        role="alert"
+        testID="toast"
+        className="min-h-12 justify-center rounded-3xl bg-toast px-5 py-2"
+      >
         <Text variant="label" className="text-center text-on-toast">
           {toast.message}
         </Text>

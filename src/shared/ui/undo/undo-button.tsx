@@ -1,8 +1,5 @@
 import { useEffect, type ReactElement } from 'react'
-import { View } from 'react-native'
-
 import { Touchable } from '../button'
-import { Icon } from '../icon'
 import { Text } from '../text'
 import { useUndo, withdrawUndo } from './undo-store'
 
@@ -26,19 +23,15 @@ export function UndoButton(): ReactElement | null {
   return (
     <Touchable
       testID="undo"
-      aria-label={`Undo: ${offer.label}`}
-      className="h-12 w-[38%] flex-row items-center gap-2 rounded-3xl bg-toast px-3"
+      className="h-12 max-w-[46%] min-w-[36%] items-center justify-center rounded-3xl bg-accent-soft px-3"
       onPress={handlePress}
     >
-      <Icon name="arrow-undo" size={16} className="text-on-toast" />
-      <View className="flex-1">
-        <Text variant="label" className="text-on-toast">
-          Undo
-        </Text>
-        <Text variant="caption" numberOfLines={1} className="text-on-toast">
-          {offer.label}
-        </Text>
-      </View>
+      <Text variant="label" numberOfLines={1} className="leading-tight text-accent">
+        Undo {offer.verb}
+      </Text>
+      <Text variant="caption" numberOfLines={1} className="max-w-24">
+        {offer.subject}
+      </Text>
     </Touchable>
   )
 }

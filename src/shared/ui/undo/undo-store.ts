@@ -1,15 +1,15 @@
 import { create } from 'zustand'
 
 interface UndoOffer {
-  /** What was just done, such as "Checked Milk". */
-  label: string
+  verb: 'check' | 'uncheck' | 'delete'
+  subject: string
   undo: () => void
 }
 
 export const useUndo = create<{ offer: UndoOffer | null }>(() => ({ offer: null }))
 
-export function offerUndo(label: string, undo: () => void): void {
-  useUndo.setState({ offer: { label, undo } })
+export function offerUndo(verb: UndoOffer['verb'], subject: string, undo: () => void): void {
+  useUndo.setState({ offer: { verb, subject, undo } })
 }
 
 export function withdrawUndo(): void {

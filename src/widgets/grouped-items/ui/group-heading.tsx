@@ -11,10 +11,21 @@ import type { HeadingRow } from '../model/rows'
 
 type GroupHeadingProps = Pick<HeadingRow, 'groupKey' | 'title'>
 
+// Figures are padded to their widest, so that a tick cannot wrap the heading.
+const FIGURE_SPACE = '\u2007'
+
+function partOf(part: string, whole: string): string {
+  return `${part.padStart(whole.length, FIGURE_SPACE)} of ${whole}`
+}
+
 export const GroupHeading = memo(function GroupHeading(props: GroupHeadingProps): ReactElement {
   const { owner, groupBy, groupTally, style } = useBoard()
   const tally = useData((data) => groupTally(data, props.groupKey) ?? EMPTY_TALLY)
-  const count = owner.kind === 'list' ? `${tally.checked}/${tally.count}` : tally.count
+  const isList = owner.kind === 'list'
+  const count = isList
+    ? `${tally.checked}/${tally.count}`.padEnd(String(tally.count).length * 2 + 1, FIGURE_SPACE)
+    : tally.count
+  const planned = formatMoney(tally.planned, style)
   const isNumbered = groupBy === 'aisle' && /^\D?\d/.test(props.title)
 
   return (
@@ -34,10 +45,10 @@ export const GroupHeading = memo(function GroupHeading(props: GroupHeadingProps)
       <Text variant="detail" testID="group-count" className="grow pl-1 tabular-nums">
         {count}
       </Text>
-      {/* The planned amount, which a tick does not change, so the heading keeps its height. */}
+
       {tally.priced > 0 && (
-        <Text variant="detail" testID="group-total" className="shrink tabular-nums">
-          {formatMoney(tally.planned, style)}
+        <Text variant="detail" testID="group-total" className="shrink grow text-right tabular-nums">
+          {isList ? partOf(formatMoney(tally.spent, style), planned) : planned}
         </Text>
       )}
     </View>

@@ -32,7 +32,7 @@ export function GroupedItems(props: GroupedItemsProps): ReactElement {
   }
 
   const header = onGroupBy && (
-    <LimitedText className="-mb-2 flex-row items-center justify-between pt-1 pr-3 pl-5">
+    <LimitedText className="-mb-3 flex-row items-center justify-between pr-3 pl-5">
       <Text variant="detail">Group by</Text>
       <View className="w-44">
         <Segmented label="Group by" options={GROUPINGS} value={groupBy} onChange={onGroupBy} />

@@ -30,7 +30,7 @@ export function RowFace(props: RowFaceProps): ReactElement {
   const cost = costText(line, style)
   const details = [
     line.quantity !== ONE && rateText(line, units, style),
-    showsAisle && line.aisle && `Aisle ${line.aisle}`,
+    showsAisle && line.aisle && `Aisle\u00a0${line.aisle}`,
   ].filter(Boolean)
   const inert = { disabled: !actions }
 
@@ -42,7 +42,7 @@ export function RowFace(props: RowFaceProps): ReactElement {
           role="checkbox"
           aria-checked={checked}
           aria-label={`${name}, ${amount}, ${cost}${isTooDear ? ', more than is left' : ''}`}
-          className="w-14 items-center justify-center self-stretch"
+          className="w-14 items-center justify-center self-stretch opacity-100"
           onPress={actions?.onToggle}
           {...inert}
           {...readerActions}
@@ -75,7 +75,7 @@ export function RowFace(props: RowFaceProps): ReactElement {
           >
             {name}
           </Text>
-          <Text variant="detail">
+          <Text variant="caption">
             <Text variant="detail" testID="item-amount">
               {amount}
             </Text>
@@ -92,7 +92,7 @@ export function RowFace(props: RowFaceProps): ReactElement {
             {...inert}
           >
             <Text
-              variant={line.unitPrice === null ? 'detail' : 'amount'}
+              variant={line.unitPrice === null ? 'caption' : 'amount'}
               className={cn('text-right', checked && 'text-muted', isTooDear && 'text-warn')}
             >
               {cost}

@@ -30,7 +30,7 @@ export function SpendHeader(props: SpendHeaderProps): ReactElement | null {
   const ledger = useLedger()
   const tally = useDataInView((data) => tallyOf(data, owner))
   const standing = standingOf(tally, budget)
-  const box = cn('mx-3 gap-1 rounded-3xl px-4 pt-2 pb-3', palette.tint)
+  const box = cn('mx-3 mb-1 gap-1 rounded-3xl px-4 pt-2 pb-3', palette.tint)
 
   if (!hasMoney(tally, budget)) {
     if (tally.count === 0) return null

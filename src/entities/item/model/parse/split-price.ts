@@ -19,7 +19,8 @@ const TIME_OF_DAY = /^\d{1,2}(?::\d\d|(?:[:.]\d\d)? ?[ap]\.?m\b)/i
 export function splitPrice(text: string, currency: string): PricePart | undefined {
   const plain = plainDigits(text)
   const at = plain.lastIndexOf('@')
-  if (at < 0) return undefined
+  const isQuoted = text.endsWith('”') && text.slice(0, at).includes('“')
+  if (at < 0 || isQuoted) return undefined
   const tail = text.slice(at + 1).trim()
   const suffix = SUFFIX.exec(tail)?.[0] ?? ''
   const number = plainDigits(tail.slice(0, tail.length - suffix.length))

@@ -1,0 +1,118 @@
+import { LIST, line, openLedger } from '@test/ledger'
+
+import { CATEGORY_IDS, UNIT_IDS, openSqliteRepository } from '.'
+import { createMemoryRepository } from './memory/memory-repository'
+
+const stamps = { createdAt: 't', updatedAt: 't', pinned: false, pinnedAt: null, archivedAt: null }
+const list = (id, status, deletedAt = null) => ({ ...LIST, ...stamps, id, status, deletedAt })
+const item = (id, listId, fields) => ({
+  ...line('Milk'),
+  id,
+  listId,
+  checked: false,
+  sortIndex: 0,
+  deletedAt: null,
+  ...fields,
+})
+const ids = (rows) => rows.map((row) => row.id).sort()
+
+const HOSTILE = item('a1', 'active', {
+  name: `'); DROP TABLE items; -- 🥛`,
+  quantity: 99_999_999,
+  unitPrice: 999_999_999_999_999,
+  checked: true,
+})
+
+describe.each([
+  ['SQLite', openSqliteRepository],
+  ['memory', createMemoryRepository],
+])('%s repository', (_name, create) => {
+  let repository
+
+  beforeEach(async () => {
+    repository = await create()
+    await openLedger(undefined, repository)
+    await repository.commit([
+      {
+        op: 'insert',
+        table: 'lists',
+        rows: [
+          list('active', 'active'),
+          list('past', 'archived'),
+          list('gone', 'deleted', '2027-01-05'),
+        ],
+      },
+      {
+        op: 'insert',
+        table: 'items',
+        rows: [
+          HOSTILE,
+          item('a2', 'active', { deletedAt: '2027-01-01' }),
+          item('p1', 'past', { unitPrice: 1, categoryId: CATEGORY_IDS.Dairy }),
+          item('p2', 'past', { unitPrice: 2, categoryId: CATEGORY_IDS.Dairy }),
+          item('p3', 'past'),
+          item('g1', 'gone'),
+        ],
+      },
+    ])
+  })
+
+  test('launch reads active lists and their live items, exactly as stored', async () => {
+    const { lists, items, categories, units } = await repository.read({ kind: 'launch' })
+    expect(lists).toEqual([list('active', 'active')])
+    expect(items).toEqual([HOSTILE])
+    expect([categories.length, units.length]).toEqual([7, 8])
+  })
+
+  test('the archive is read without items', async () => {
+    expect(await repository.read({ kind: 'archive' })).toEqual({
+      lists: [list('past', 'archived')],
+    })
+  })
+
+  test('the bin comes with source lists, and can be cut off by date', async () => {
+    const all = await repository.read({ kind: 'bin' })
+    expect([ids(all.lists), ids(all.items)]).toEqual([['active', 'gone'], ['a2']])
+    const old = await repository.read({ kind: 'bin', deletedBefore: '2027-01-05' })
+    expect([ids(old.lists), ids(old.items)]).toEqual([['active'], ['a2']])
+  })
+
+  test('past items are the newest of each kind', async () => {
+    const past = await repository.readPastItems()
+    expect(past.map((one) => one.unitPrice)).toEqual([null, 2, HOSTILE.unitPrice])
+  })
+
+  test('updates and deletes match values, lists of values and null', async () => {
+    await repository.commit([
+      {
+        op: 'update',
+        table: 'items',
+        where: { listId: 'past', categoryId: null },
+        set: { unitId: UNIT_IDS.kg },
+      },
+      { op: 'delete', table: 'items', where: { id: ['p1', 'p2'] } },
+      { op: 'delete', table: 'items', where: { id: [] } },
+    ])
+    expect(ids((await repository.read({ kind: 'list', id: 'past' })).items)).toEqual(['p3'])
+    expect(await repository.countUses({ unitId: UNIT_IDS.kg })).toBe(1)
+    expect(await repository.countUses({ unitId: UNIT_IDS.pcs })).toBe(3)
+  })
+
+  test('a commit is all or nothing', async () => {
+    const commit = repository.commit([
+      { op: 'delete', table: 'items', where: { listId: 'past' } },
+      { op: 'insert', table: 'items', rows: [HOSTILE] },
+    ])
+    await expect(commit).rejects.toBeDefined()
+    expect((await repository.read({ kind: 'list', id: 'past' })).items).toHaveLength(3)
+  })
+})
+
+test('SQLite refuses an item with no list', async () => {
+  const repository = await openSqliteRepository()
+  await openLedger(undefined, repository)
+  const commit = repository.commit([{ op: 'insert', table: 'items', rows: [item('x', 'nowhere')] }])
+  await expect(commit).rejects.toMatchObject({
+    cause: { message: expect.stringMatching(/FOREIGN KEY/) },
+  })
+})

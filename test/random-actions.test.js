@@ -1,0 +1,160 @@
+import { LIST, createWorld, line, openLedger } from '@test/ledger'
+import { disk } from '@test/sqlite'
+import fc from 'fast-check'
+
+import { addLines, deleteLine, editLine, moveLine, setChecked, tallyOf } from '@/entities/item'
+import { addLabel, deleteLabel, renameLabel } from '@/entities/label'
+import {
+  archiveList,
+  binEntries,
+  createList,
+  deleteList,
+  duplicateList,
+  editList,
+  emptyBin,
+  purgeBin,
+  removeForever,
+  restoreFromBin,
+  setPinned,
+  unarchiveList,
+} from '@/entities/shopping-list'
+import { deleteTemplate, renameTemplate, saveAsTemplate } from '@/entities/template'
+import { formatMoney } from '@/shared/lib/money'
+import { linesOf, openSqliteRepository, orderedLines } from '@/shared/storage'
+import { createMemoryRepository } from '@/shared/storage/memory/memory-repository'
+
+const ACTIONS = 10_000
+const byId = (a, b) => (a.id < b.id ? -1 : 1)
+const sorted = (rows) => [...rows].sort(byId)
+
+function pick(rows, n) {
+  const all = sorted(rows)
+  return all[n % all.length]
+}
+
+/** Turns five random numbers into something a shopper could do now. */
+function actionFor(data, [kind, a, b, c, d]) {
+  const lists = [...data.lists.values()].filter((list) => list.status !== 'deleted')
+  const list = pick(lists, a)
+  if (!list) return createList(LIST)
+  const template = pick(data.templates.values(), a)
+  const owner =
+    template && d % 5 === 0 ? { kind: 'template', id: template.id } : { kind: 'list', id: list.id }
+  const lines = orderedLines(linesOf(data, owner))
+  const item = pick(lines, b)
+  const entry = pick(binEntries(data), b)
+  const labelKind = c % 2 ? 'unit' : 'category'
+  const label = pick((c % 2 ? data.units : data.categories).values(), b)
+  const draft = line(`Item ${c % 20}`, {
+    quantity: (b % 5000) + 1,
+    unitPrice: c % 7 ? c * 1013 : null,
+    unitId: pick(data.units.values(), c).id,
+    categoryId: d % 3 ? pick(data.categories.values(), d).id : null,
+  })
+  const tick = item && owner.kind === 'list' && setChecked(list.id, [item.id], !item.checked)
+  const add = addLines(owner, Array(1 + (d % 3)).fill(draft))
+  const choices = [
+    tick,
+    tick,
+    tick,
+    tick,
+    add,
+    add,
+    add,
+    item && editLine(owner, item.id, draft),
+    item && deleteLine(owner, item.id),
+    item &&
+      moveLine(
+        owner,
+        lines.map(({ id }) => id),
+        b % lines.length,
+        c % lines.length,
+      ),
+    createList(
+      { ...LIST, currency: c % 2 ? '$' : '€' },
+      owner.kind === 'template' ? owner : undefined,
+    ),
+    editList(list.id, { budget: c + 1 }),
+    duplicateList(list.id),
+    setPinned(list.id, c % 4 > 0),
+    archiveList(list.id),
+    unarchiveList(list.id),
+    lists.length > 15 && deleteList(list.id),
+    lists.length > 15 && deleteList(list.id),
+    lists.length > 15 && deleteList(list.id),
+    entry && restoreFromBin(entry),
+    entry && (c % 20 ? removeForever(entry.id) : emptyBin),
+    data.templates.size < 5 ? saveAsTemplate(list.id) : deleteTemplate(template.id),
+    template && renameTemplate(template.id, `Template ${c}`),
+    addLabel(labelKind, `L${d % 8}`),
+    renameLabel(labelKind, label.id, `l${d % 16}`),
+    deleteLabel(labelKind, label.id),
+  ]
+  return choices[kind % choices.length] || add
+}
+
+async function relaunch(world, repository) {
+  const ledger = await openLedger(world, repository)
+  await ledger.perform(purgeBin(world.now()))
+  for (const kind of ['archive', 'bin', 'templates']) await ledger.load({ kind })
+  return ledger
+}
+
+async function everything(ledger) {
+  for (const id of ledger.data().lists.keys()) await ledger.load({ kind: 'list', id })
+  const { items, templateItems, ...flat } = ledger.data()
+  const owned = [...items.values(), ...templateItems.values()].flatMap((rows) => [...rows.values()])
+  return [...Object.values(flat).map((rows) => sorted(rows.values())), sorted(owned)]
+}
+
+function expectTotalsFromSql(ledger) {
+  const sums = disk.rows(`
+    select list_id as id, cast((total + 5000000000) / 10000000000 as text) as cents from (
+      select list_id, sum(checked * quantity_thousandths * coalesce(unit_price_billionths, 0)) as total
+      from items where deleted_at is null group by list_id)`)
+  const shown = sums.map(({ id }) => {
+    const { spent } = tallyOf(ledger.data(), { kind: 'list', id })
+    return {
+      id,
+      cents: String(Number(formatMoney(spent, { currency: '', decimals: 2 }).replace(/\D/g, ''))),
+    }
+  })
+  expect(shown).toEqual(sums)
+}
+
+test('10,000 random actions leave SQLite, its twin and the screen in agreement', async () => {
+  const repositories = [await openSqliteRepository(), createMemoryRepository()]
+  const worlds = [createWorld(), createWorld()]
+  const relaunchBoth = () =>
+    Promise.all(worlds.map((world, side) => relaunch(world, repositories[side])))
+  const number = fc.noBias(fc.nat(10_000_000))
+  const steps = fc.sample(fc.tuple(number, number, number, number, number), {
+    seed: 3,
+    numRuns: ACTIONS,
+  })
+
+  let ledgers = await relaunchBoth()
+  let saved = 0
+  for (const [index, step] of steps.entries()) {
+    for (const ledger of ledgers)
+      if (await ledger.perform(actionFor(ledger.data(), step))) saved += 1
+    if ((index + 1) % 250 > 0) continue
+
+    const shown = await everything(ledgers[0])
+    expectTotalsFromSql(ledgers[0])
+    expect(await everything(ledgers[1])).toEqual(shown)
+    const [reopened] = await relaunchBoth()
+    expect(await everything(reopened)).toEqual(shown)
+    expect(await repositories[1].readPastItems()).toEqual(await repositories[0].readPastItems())
+    expect(disk.rows('pragma foreign_key_check')).toEqual([])
+    expect(
+      disk.rows(`select 1 from lists where pinned and status = 'active'`).length,
+    ).toBeLessThanOrEqual(10)
+
+    for (const world of worlds) world.time += 20 * 86_400_000
+    ledgers = await relaunchBoth()
+  }
+  expect(worlds[1].notices).toEqual(worlds[0].notices)
+  expect(worlds[0].notices.filter((notice) => notice.startsWith("Couldn't"))).toEqual([])
+  expect(saved / 2).toBeGreaterThan(ACTIONS / 2)
+})

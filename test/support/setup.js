@@ -1,0 +1,60 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+
+import { files } from './file-system'
+import { disk } from './sqlite'
+
+jest.mock('expo-sqlite', () => require('./sqlite'))
+jest.mock('expo-file-system', () => require('./file-system'))
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }))
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+)
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}))
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics/src/Haptics.types'),
+  impactAsync: jest.fn(async () => undefined),
+  notificationAsync: jest.fn(async () => undefined),
+}))
+jest.mock('expo-print', () => ({
+  printToFileAsync: jest.fn(async () => {
+    require('./file-system').files.add('file:///cache/Print/random.pdf')
+    return { uri: 'file:///cache/Print/random.pdf' }
+  }),
+}))
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }))
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(async () => '') }))
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
+}))
+
+// Metro compiles the styles, so here the tokens are read from their file.
+jest.mock('uniwind', () => {
+  const uniwind = jest.requireActual('uniwind')
+  const { TOKENS } = require('./tokens')
+  const useCSSVariable = (name) => TOKENS[uniwind.useUniwind().theme][name.replace('--color-', '')]
+  return { ...uniwind, useCSSVariable, withUniwind: (component) => component }
+})
+
+// expo-router's test library forces Reanimated's stock mock, which lacks what the lists call.
+jest.mock('react-native-reanimated/mock', () => {
+  const { useState } = require('react')
+  const stock = jest.requireActual('react-native-reanimated/mock')
+  return {
+    ...stock,
+    useSharedValue: (initial) => useState(() => stock.useSharedValue(initial))[0],
+    useAnimatedRef: () => useState(() => () => undefined)[0],
+    useComposedEventHandler: () => undefined,
+    useReducedMotion: () => false,
+  }
+})
+
+beforeEach(async () => {
+  disk.reset()
+  files.clear()
+  await AsyncStorage.clear()
+  jest.clearAllMocks()
+})
