@@ -22,7 +22,7 @@ module.exports = {
       { path: '^src/([^/]+)/' },
       {
         path: `^src/(${SLICED}|shared)/`,
-        pathNot: ['^src/$1/', '^src/(shared/)?[^/]+/([^/]+/)?index\\.tsx?$'],
+        pathNot: ['^src/$1/', '/index\\.tsx?$'],
       },
     ),
     rule('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),

@@ -31,7 +31,7 @@ async function tour(shopper, { title, lines, budget }, inspect) {
   await shopper.id('finish-banner').waitFor()
   await inspect('finished list')
   await shopper.menu('save-template')
-  await shopper.open(shopper.id('item-name').first())
+  await shopper.open(shopper.text('Bag').first())
   await shopper.finish(shopper.id('item-delete'))
   await shopper.id('back').tap()
   await inspect('lists')
@@ -78,6 +78,8 @@ function layoutFaults() {
       node.checkVisibility({ opacityProperty: true }),
     )
   const faults = []
+  if (top !== document.body && top.getBoundingClientRect().bottom > innerHeight)
+    faults.push('the sheet is cut off')
   for (const node of shown('[role=button], [role=checkbox], [role=radio], [role=switch], input')) {
     const { width, height } = node.getBoundingClientRect()
     if (Math.min(width, height) < 47.5) faults.push(`small: ${node.ariaLabel ?? node.innerText}`)

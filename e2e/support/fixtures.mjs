@@ -45,7 +45,7 @@ export async function readBar(bar) {
     const canvas = new OffscreenCanvas(image.width, image.height).getContext('2d')
     canvas.drawImage(image, 0, 0)
     const row = canvas.getImageData(0, image.height / 2, image.width, 1).data
-    const pixel = (x) => [...row.slice(x * 4, x * 4 + 3)]
+    const pixel = (x) => row.slice(x * 4, x * 4 + 3)
     const [r, g, b] = pixel(8)
     const isFill = (x) => pixel(x).every((value, index) => Math.abs(value - [r, g, b][index]) < 20)
     const filled = [...Array(image.width).keys()].findLast(isFill) + 1

@@ -115,6 +115,8 @@ export class Shopper {
       await this.touch('touchMove', { x: x + (dx * step) / steps, y: y + (dy * step) / steps })
       await this.page.waitForTimeout(12)
     }
+    // Chromium swallows the tap that follows a fling, so the finger comes to rest first.
+    await this.page.waitForTimeout(150)
     await this.touch('touchEnd')
   }
 

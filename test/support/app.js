@@ -126,6 +126,12 @@ export async function showAllCards() {
   const cards = screen.getByTestId('cards')
   fireEvent(cards, 'layout', { nativeEvent: { layout: { width: 390, height: 5000 } } })
   fireEvent(cards, 'contentSizeChange', 390, 5000)
+  for (const [index, card] of screen.getAllByTestId('list-card').entries()) {
+    const cell = card.parent
+    fireEvent(cell, 'layout', {
+      nativeEvent: { layout: { x: 0, y: index * 100, width: 390, height: 100 } },
+    })
+  }
   await wait(1000)
 }
 

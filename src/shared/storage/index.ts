@@ -24,6 +24,6 @@ export type {
   Template,
   Unit,
 } from './records'
-export type { LabelUse, PastItem } from './repository'
+export type { PastItem } from './repository'
 export { NewerDatabaseError } from './sqlite/open-database'
 export { openSqliteRepository } from './sqlite/sqlite-repository'

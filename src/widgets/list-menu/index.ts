@@ -1,1 +1,1 @@
-export { listCommands, type ListCommands } from './model/list-commands'
+export { listCommands } from './model/list-commands'

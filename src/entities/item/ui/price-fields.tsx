@@ -60,7 +60,7 @@ export function PriceInput({ style, testID, autoFocus }: PriceInputProps): React
   const editPrice = useEditPrice(style)
   const reading = readUnitPrice(values, style)
   return (
-    <View className="shrink grow basis-20 gap-1">
+    <View className="shrink grow basis-[5rem] gap-1">
       <FormInput
         name="price"
         label={`Price (${style.currency})`}
@@ -112,7 +112,7 @@ export function QuantityInput({ testID }: { testID: string }): ReactElement {
       testID={testID}
       inputMode="decimal"
       selectTextOnFocus
-      className="shrink grow basis-44"
+      className="shrink grow basis-[11rem]"
       inputClassName="px-1 text-center"
       before={stepper(-1)}
       after={stepper(1)}

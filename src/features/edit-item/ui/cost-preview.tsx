@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 
 import { costText, tallyAfter, tallyOf, usePricedLine } from '@/entities/item'
 import { LEVEL_LOOKS, standingOf, standingText } from '@/entities/shopping-list'
 import type { MoneyStyle } from '@/shared/lib/money'
 import { linesOf, useData, type Owner } from '@/shared/storage'
-import { Text } from '@/shared/ui/text'
+import { LimitedText, Text } from '@/shared/ui/text'
 
 interface CostPreviewProps {
   owner: Owner
@@ -25,21 +24,21 @@ export function CostPreview({ owner, id, style }: CostPreviewProps): ReactElemen
     standingOf(tallyAfter(tally, line, { ...line, ...pricing, checked: true }), budget)
 
   return (
-    <View className="flex-row flex-wrap justify-between gap-x-3">
-      <Text className="text-muted">
+    <LimitedText className="flex-row flex-wrap justify-between gap-x-3">
+      <Text className="shrink text-muted">
         Cost{' '}
         <Text variant="amount" testID="preview-cost">
           {pricing ? costText(pricing, style) : '–'}
         </Text>
       </Text>
       {standing && (
-        <Text className="text-muted">
+        <Text className="shrink text-muted">
           {line.checked ? '' : 'In cart: '}
           <Text variant="amount" testID="preview-left" className={LEVEL_LOOKS[standing.level].text}>
             {standingText(standing, style)}
           </Text>
         </Text>
       )}
-    </View>
+    </LimitedText>
   )
 }

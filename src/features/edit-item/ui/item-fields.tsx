@@ -36,8 +36,18 @@ export function ItemFields({ owner, id, style }: ItemFieldsProps): ReactElement 
         onChange={category.onChange}
       />
       <FieldRow>
-        <FormInput name="aisle" label="Aisle" testID="field-aisle" className="flex-1" />
-        <FormInput name="note" label="Note" testID="field-note" className="flex-2" />
+        <FormInput
+          name="aisle"
+          label="Aisle"
+          testID="field-aisle"
+          className="shrink grow basis-[5rem]"
+        />
+        <FormInput
+          name="note"
+          label="Note"
+          testID="field-note"
+          className="shrink grow-2 basis-[9rem]"
+        />
       </FieldRow>
     </>
   )

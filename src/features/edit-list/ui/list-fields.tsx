@@ -45,7 +45,7 @@ export function ListFields({ isNew }: { isNew: boolean }): ReactElement {
           label="Budget (optional)"
           testID="list-budget"
           inputMode="decimal"
-          className="shrink grow-3 basis-36"
+          className="shrink grow-3 basis-[9rem]"
         />
         <FormInput
           name="currency"
@@ -54,7 +54,7 @@ export function ListFields({ isNew }: { isNew: boolean }): ReactElement {
           autoCapitalize="none"
           autoCorrect={false}
           selectTextOnFocus
-          className="shrink grow basis-20"
+          className="shrink grow basis-[5rem]"
         />
       </FieldRow>
       <Field label="Color">

@@ -52,7 +52,7 @@ export const PRINT_STYLE = html`<style>
     display: block;
   }
   .box {
-    width: 18pt;
+    min-width: 18pt;
     padding-left: 0;
     text-align: left;
   }

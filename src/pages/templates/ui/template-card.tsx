@@ -18,7 +18,7 @@ export function TemplateCard({ template }: { template: Template }): ReactElement
     <View className={cn('flex-row flex-wrap items-center justify-end rounded-3xl', tint)}>
       <Touchable
         testID="template-card"
-        className="grow basis-40 py-5 pr-2 pl-5"
+        className="shrink grow basis-[10rem] py-5 pr-2 pl-5"
         onPress={() => router.navigate(`/template/${template.id}`)}
       >
         <Text variant="heading" className="leading-tight">

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { hasMoney, tallyOf } from '@/entities/item'
-import { standingOf, standingText } from '@/entities/shopping-list'
+import { standingOf } from '@/entities/shopping-list'
 import { cn } from '@/shared/lib/cn'
 import { formatDay } from '@/shared/lib/dates'
 import { formatMoney, type MoneyStyle } from '@/shared/lib/money'
@@ -17,6 +17,8 @@ import { listCommands } from '@/widgets/list-menu'
 
 import type { TripList } from '../model/use-trip-list'
 
+const LONG_DETAIL = 32
+
 interface BannerProps {
   list: TripList
   title: string
@@ -28,15 +30,16 @@ interface BannerProps {
 // It takes room under the rows instead of covering them, so the last row stays in reach.
 function Banner({ list, title, detail, command, testID }: BannerProps): ReactElement {
   const singleRun = useSingleRun()
+  const isLong = detail.length > LONG_DETAIL
   const { tint } = paletteOf(list.paletteId)
   return (
     <LimitedText
       testID={testID}
-      className={cn('mx-3 my-2 flex-row items-center gap-3 rounded-3xl p-3 pl-4', tint)}
+      className={cn('mx-3 my-2 flex-row items-center gap-2 rounded-3xl p-2 pl-4', tint)}
     >
       <View role="alert" className="flex-1">
-        <Text variant="strong">{title}</Text>
-        {detail !== '' && <Text variant="detail">{detail}</Text>}
+        <Text variant={isLong ? 'label' : 'strong'}>{title}</Text>
+        {detail !== '' && <Text variant={isLong ? 'caption' : 'detail'}>{detail}</Text>}
       </View>
       <Button label={command.label} onPress={() => singleRun(async () => command.run())} />
     </LimitedText>
@@ -49,14 +52,14 @@ export function FinishBanner({ list, style }: { list: TripList; style: MoneyStyl
   const standing = standingOf(tally, list.budget)
   const spent = formatMoney(tally.spent, style)
   const total = standing
-    ? `${spent} of ${formatMoney(standing.budget, style)}\n${standingText(standing, style)}`
+    ? `${spent} of ${formatMoney(standing.budget, style)}`
     : `${spent} in total`
-  const unpriced = tally.unpriced > 0 ? ` · ${tally.unpriced} with no price` : ''
+  const unpriced = tally.unpriced > 0 ? `, plus ${tally.unpriced} unpriced` : ''
   return (
     <Banner
       list={list}
       testID="finish-banner"
-      title="All done"
+      title={standing?.level === 'over' ? 'Done, over budget' : 'All done'}
       detail={hasMoney(tally, list.budget) ? total + unpriced : ''}
       command={listCommands(ledger, list, goBack).archive}
     />

@@ -1,5 +1,5 @@
 export { compareNaturally, compareText } from './natural-order'
 export { countOf } from './count-of'
-export { TEXT_LIMITS, textProblem, type TextLimit } from './text-limits'
+export { TEXT_LIMITS, textProblem } from './text-limits'
 export { textSchema, problemSchema } from './text-schema'
 export { clipText, foldCase, foldForSearch, removeInvisible, tidyText } from './tidy-text'

@@ -1,9 +1,9 @@
-import type { PropsWithChildren, ReactElement } from 'react'
+import { Children, type PropsWithChildren, type ReactElement } from 'react'
 import { View, type ViewProps } from 'react-native'
 
 import { cn } from '@/shared/lib/cn'
 
-import { Text } from '../text'
+import { Text, isTextLarge } from '../text'
 
 export const INPUT_CLASSES =
   'min-h-12 min-w-0 rounded-2xl border border-outline bg-card px-3.5 py-2 font-book text-base text-ink focus:border-accent'
@@ -35,5 +35,11 @@ export function Field({ label, error, className, children }: FieldProps): ReactE
 }
 
 export function FieldRow({ children }: PropsWithChildren): ReactElement {
-  return <View className="flex-row items-start gap-3">{children}</View>
+  return (
+    <View className="flex-row flex-wrap items-start gap-3">
+      {isTextLarge()
+        ? Children.map(children, (child) => <View className="w-full flex-row">{child}</View>)
+        : children}
+    </View>
+  )
 }

@@ -7,7 +7,7 @@ import { LimitedText, Text } from '../text'
 export function TabScreen({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
-      <LimitedText className="px-5 pt-5 pb-2">
+      <LimitedText className="px-5 pt-3 pb-2">
         <Text variant="title" role="heading">
           {title}
         </Text>

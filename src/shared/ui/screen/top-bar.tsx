@@ -5,15 +5,18 @@ import { LimitedText, Text } from '../text'
 import { goBack } from './go-back'
 
 const SHORT_TITLE = 20
+const LONG_TITLE = 40
 
 export function TopBar({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
   return (
     <LimitedText className="flex-row items-center p-1">
       <IconButton icon="chevron-back" label="Back" testID="back" onPress={goBack} />
       <Text
-        variant={title.length > SHORT_TITLE ? 'strong' : 'heading'}
+        variant={
+          title.length > LONG_TITLE ? 'label' : title.length > SHORT_TITLE ? 'strong' : 'heading'
+        }
         role="heading"
-        className="flex-1 font-heavy"
+        className="flex-1 font-heavy leading-tight"
       >
         {title}
       </Text>

@@ -1,7 +1,6 @@
 export { askToConfirm } from './confirm-sheet'
 export { FormSheet } from './form-sheet'
 export { showMenu, type MenuEntry } from './menu-sheet'
-export { Sheet } from './sheet'
 export { SheetHost } from './sheet-host'
 export { SheetInput, type SheetInputProps } from './sheet-input'
 export { showSheet, useCloseOwnSheet } from './sheet-store'

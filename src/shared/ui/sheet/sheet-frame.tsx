@@ -3,14 +3,22 @@ import BottomSheet, {
   BottomSheetView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet'
-import { useCallback, useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react'
+import {
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react'
 import { View } from 'react-native'
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useBackButton } from '@/shared/device/back-button'
 import { useKeyboardHeight } from '@/shared/device/keyboard'
 
 import { EASE_OUT } from '../theme'
+import { SheetRoom } from './sheet-host'
 import { closeSheet, markSheetOpen, useSheet } from './sheet-store'
 
 const HANDLE_HEIGHT = 20
@@ -40,8 +48,7 @@ export function SheetFrame({ canSwipeAway, onDismiss, children }: SheetFrameProp
   const isClosing = useSheet(({ phase }) => phase === 'closing')
   const insets = useSafeAreaInsets()
   const keyboardHeight = useKeyboardHeight()
-  const maxHeight =
-    useSafeAreaFrame().height - insets.top - TOP_GAP - HANDLE_HEIGHT - keyboardHeight
+  const maxHeight = use(SheetRoom) - insets.top - TOP_GAP - HANDLE_HEIGHT - keyboardHeight
 
   useBackButton(onDismiss)
   useEffect(() => {

@@ -46,6 +46,7 @@ export function Sheet({ title, footer, hasEdits = false, children }: SheetProps)
           <Text
             variant={title.length > SHORT_TITLE ? 'strong' : 'heading'}
             role="heading"
+            numberOfLines={2}
             className="flex-1"
           >
             {isAsking ? 'Discard your changes?' : title}

@@ -29,7 +29,7 @@ export function UndoButton(): ReactElement | null {
       <Text variant="label" numberOfLines={1} className="leading-tight text-accent">
         Undo {offer.verb}
       </Text>
-      <Text variant="caption" numberOfLines={1} className="max-w-24">
+      <Text variant="caption" numberOfLines={1} className="max-w-24 leading-tight">
         {offer.subject}
       </Text>
     </Touchable>

@@ -7,7 +7,7 @@ import { layOutRows, type Row } from './rows'
 
 const SINK_DELAY_MS = 600
 
-export type Hold = 'touch' | 'scroll' | 'swipe' | 'drag'
+type Hold = 'touch' | 'scroll' | 'swipe' | 'drag'
 
 /** The order of the rows on screen. It lags behind ticks, so that no row moves under a thumb. */
 export interface Arrangement {

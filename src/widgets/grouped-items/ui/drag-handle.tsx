@@ -14,7 +14,7 @@ export function DragHandle(): ReactElement {
       aria-hidden
       tabIndex={-1}
       testID="item-drag"
-      className="w-12 items-center justify-center select-none active:opacity-60 web:touch-none"
+      className="w-12 items-center justify-center select-none active:opacity-60 web:touch-none!"
       onPressIn={useReorderableDrag()}
       {...AT_ONCE}
     >

@@ -1,10 +1,9 @@
 import { memo, type ReactElement } from 'react'
-import { View } from 'react-native'
 
 import { EMPTY_TALLY } from '@/entities/item'
 import { formatMoney } from '@/shared/lib/money'
 import { useData } from '@/shared/storage'
-import { Text } from '@/shared/ui/text'
+import { LimitedText, Text } from '@/shared/ui/text'
 
 import { useBoard } from '../model/board'
 import type { HeadingRow } from '../model/rows'
@@ -29,7 +28,7 @@ export const GroupHeading = memo(function GroupHeading(props: GroupHeadingProps)
   const isNumbered = groupBy === 'aisle' && /^\D?\d/.test(props.title)
 
   return (
-    <View
+    <LimitedText
       accessible
       testID="group"
       className="flex-row flex-wrap items-baseline gap-x-1 px-5 pt-4 pb-1"
@@ -51,6 +50,6 @@ export const GroupHeading = memo(function GroupHeading(props: GroupHeadingProps)
           {isList ? partOf(formatMoney(tally.spent, style), planned) : planned}
         </Text>
       )}
-    </View>
+    </LimitedText>
   )
 })

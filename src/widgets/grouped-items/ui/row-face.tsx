@@ -7,7 +7,7 @@ import { ONE, type MoneyStyle } from '@/shared/lib/money'
 import type { Data, Line } from '@/shared/storage'
 import { Touchable } from '@/shared/ui/button'
 import { Icon } from '@/shared/ui/icon'
-import { Text } from '@/shared/ui/text'
+import { Text, isTextLarge } from '@/shared/ui/text'
 import type { Palette } from '@/shared/ui/theme'
 
 interface RowFaceProps {
@@ -64,7 +64,10 @@ export function RowFace(props: RowFaceProps): ReactElement {
       )}
       <View className="flex-1 flex-row flex-wrap items-center justify-end">
         <Touchable
-          className="grow basis-28 justify-center py-2 opacity-100"
+          className={cn(
+            'shrink grow justify-center py-2 opacity-100',
+            isTextLarge() ? 'basis-56' : 'basis-[7rem]',
+          )}
           onPress={actions?.onOpen}
           {...inert}
           {...readerActions}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router'
-import { memo, useMemo, useRef, type ReactElement } from 'react'
+import { memo, useMemo, useState, type ReactElement } from 'react'
 import { View, type GestureResponderEvent } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 
@@ -20,16 +20,16 @@ interface ListCardProps {
 
 export const ListCard = memo(function ListCard({ list, onMenu }: ListCardProps): ReactElement {
   const palette = paletteOf(list.paletteId)
-  const wasHeld = useRef(false)
+  const [wasHeld, setHeld] = useState(false)
   const longPress = useMemo(
     () =>
       Gesture.LongPress()
         .withTestId(`hold-${list.name}`)
         .runOnJS(true)
         .minDuration(400)
-        .onBegin(() => (wasHeld.current = false))
+        .onBegin(() => setHeld(false))
         .onStart(() => {
-          wasHeld.current = true
+          setHeld(true)
           onMenu(list)
         }),
     [list, onMenu],
@@ -37,8 +37,7 @@ export const ListCard = memo(function ListCard({ list, onMenu }: ListCardProps):
 
   // A browser turns the lifted finger into a click on whatever the menu has put under it.
   const handleTouchEnd = (event: GestureResponderEvent): void => {
-    if (wasHeld.current) event.preventDefault()
-    wasHeld.current = false
+    if (wasHeld) event.preventDefault()
   }
 
   return (

@@ -15,6 +15,7 @@ import { Figure } from './figures'
 import { UnpricedButton } from './unpriced-button'
 
 const LONG_AMOUNT = 11
+const LONG_HEADLINE = 15
 
 interface SpendHeaderProps {
   owner: Owner
@@ -45,18 +46,25 @@ export function SpendHeader(props: SpendHeaderProps): ReactElement | null {
   const planned = formatMoney(tally.planned, style)
   const limit = standing ? formatMoney(standing.budget, style) : ''
   const isStacked = Math.max(planned.length, limit.length) > LONG_AMOUNT
+  const headline = standing ? standingText(standing, style) : `${spent} in cart`
   const handlePrice = isReadOnly ? undefined : () => priceUnpriced(ledger, owner, style)
 
   return (
     <LimitedText testID="spend-header" className={box}>
       <View className="h-12 flex-row items-center gap-2">
         <FitText
-          text={standing ? standingText(standing, style) : `${spent} in cart`}
+          text={headline}
           size={34}
           testID={standing ? 'budget-status' : undefined}
           className={standing?.level === 'over' ? 'text-bad' : undefined}
         />
-        {tally.unpriced > 0 && <UnpricedButton count={tally.unpriced} onPress={handlePrice} />}
+        {tally.unpriced > 0 && (
+          <UnpricedButton
+            count={tally.unpriced}
+            isCompact={headline.length > LONG_HEADLINE}
+            onPress={handlePrice}
+          />
+        )}
       </View>
       {standing && <BudgetGauge standing={standing} />}
       <View className="mt-1 flex-row flex-wrap gap-x-2">

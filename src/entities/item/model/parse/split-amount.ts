@@ -25,9 +25,12 @@ export function splitAmount(text: string, findUnit: UnitFinder): Amount {
     return unit?.rest ? withUnit(unit) : { name: text }
   }
 
+  // A shopper's own unit may start with a digit, so the first word alone is tried first.
+  for (const number of [quantity.replace(/ .*/, ''), quantity]) {
+    const unit = findUnit(text.slice(number.length).trimStart(), true)
+    if (unit) return withUnit(unit, number)
+  }
   const rest = text.slice(quantity.length)
-  const unit = findUnit(rest.trimStart(), true)
-  if (unit) return withUnit(unit, quantity)
   if (TIMES.test(rest)) return { quantity, name: rest.replace(TIMES, '') }
   const isCount = /^(?: |$)/.test(rest) && !NOT_A_COUNT.test(plainDigits(rest.trim()))
   return isCount ? { quantity, name: rest.trim() } : { name: text }
