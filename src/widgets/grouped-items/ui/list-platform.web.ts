@@ -1,13 +1,45 @@
-import { useState } from 'react'
+import { useEffect, useLayoutEffect, useRef, useState } from 'react'
+import { useReducedMotion } from 'react-native-reanimated'
 
+import { MOTION_MS } from '@/shared/ui/theme'
+
+import { useBoard } from '../model/board'
 import type { Row } from '../model/rows'
-import type { PlatformProps } from './list-platform'
+import type { ListRef, PlatformProps } from './list-platform'
 
 const NUDGES = [{ paddingRight: 0 }, { paddingRight: 0.05 }]
 
-// A browser reports a row's layout when it is resized but not when it moves, which would leave
-// dragging with stale offsets. An unseen change of width makes every row report again.
-export function usePlatformProps(rows: Row[]): PlatformProps {
+function topsOf(list: ListRef): Map<HTMLElement, number> {
+  const scroller = list.current?.getScrollableNode() as HTMLElement | undefined
+  const cells = [...(scroller?.firstElementChild?.children ?? [])] as HTMLElement[]
+  return new Map(cells.map((cell) => [cell, cell.offsetTop]))
+}
+
+// Reanimated's web transitions add a style rule for each row, and each restyles the whole page.
+function useSlidingRows(list: ListRef, rows: Row[]): void {
+  const { store } = useBoard().arrangement
+  const isReduced = useReducedMotion()
+  const before = useRef(new Map<HTMLElement, number>())
+
+  useEffect(() => store.subscribe(() => (before.current = topsOf(list))), [store, list])
+  useLayoutEffect(() => {
+    if (isReduced || before.current.size === 0) return
+    for (const [cell, top] of topsOf(list)) {
+      const shift = (before.current.get(cell) ?? top) - top
+      if (shift === 0) continue
+      cell.animate(
+        { translate: [`0 ${shift}px`, '0 0'] },
+        { duration: MOTION_MS, easing: 'ease-out' },
+      )
+    }
+    before.current.clear()
+  }, [list, rows, isReduced])
+}
+
+export function usePlatformProps(list: ListRef, rows: Row[]): PlatformProps {
+  useSlidingRows(list, rows)
+  // A browser reports a row's layout when it is resized but not when it moves, which would leave
+  // dragging with stale offsets. An unseen change of width makes every row report again.
   const [last, setLast] = useState({ rows, turn: 0 })
   if (last.rows !== rows) setLast({ rows, turn: 1 - last.turn })
   return { contentContainerStyle: NUDGES[last.turn] }

@@ -1,10 +1,7 @@
 import { useCallback, useState, type ReactElement } from 'react'
 import { View, type GestureResponderEvent } from 'react-native'
-import { LinearTransition } from 'react-native-reanimated'
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list'
 import { scheduleOnRN } from 'react-native-worklets'
-
-import { MOTION_MS } from '@/shared/ui/theme'
 
 import { useBoard } from '../model/board'
 import type { Row } from '../model/rows'
@@ -12,8 +9,6 @@ import { GroupHeading } from './group-heading'
 import { ItemRow } from './item-row'
 import { usePlatformProps } from './list-platform'
 import { useRevealAdded } from './use-reveal-added'
-
-const SINKING = LinearTransition.duration(MOTION_MS)
 
 function createRenderer(): (info: { item: Row }) => ReactElement {
   return ({ item }) =>
@@ -28,6 +23,9 @@ export function RowList({ rows, header }: { rows: Row[]; header?: ReactElement }
   const { arrangement, move } = useBoard()
   const { hold } = arrangement
   const [renderRow, setRenderRow] = useState(createRenderer)
+
+  const reveal = useRevealAdded(arrangement)
+  const platform = usePlatformProps(reveal.ref, rows)
 
   const handleTouch = (event: GestureResponderEvent): void =>
     hold('touch', event.nativeEvent.touches.length > 0)
@@ -60,7 +58,7 @@ export function RowList({ rows, header }: { rows: Row[]; header?: ReactElement }
         renderItem={renderRow}
         ListHeaderComponent={header}
         ListFooterComponent={<View className="h-4" />}
-        itemLayoutAnimation={SINKING}
+
         initialNumToRender={12}
         maxToRenderPerBatch={6}
         windowSize={11}
@@ -70,8 +68,8 @@ export function RowList({ rows, header }: { rows: Row[]; header?: ReactElement }
         onDragEnd={handleDragEnd}
         onScrollBeginDrag={() => hold('scroll', true)}
         onScrollEndDrag={() => hold('scroll', false)}
-        {...useRevealAdded(arrangement)}
-        {...usePlatformProps(rows)}
+        {...reveal}
+        {...platform}
       />
     </View>
   )
