@@ -121,6 +121,20 @@ test('quick add keeps the keyboard up and brings the new row into view', async (
   await expect(shopper.id('quick-add')).toBeFocused()
 })
 
+test('a tap outside a sheet closes it, and asks first if something was typed', async ({
+  shopper,
+  page,
+}) => {
+  await shopper.open(shopper.id('nav-new-list'))
+  await page.touchscreen.tap(200, 60)
+  await expect(shopper.id('sheet')).toHaveCount(0)
+  await shopper.open(shopper.id('nav-new-list'))
+  await shopper.id('list-name').fill('Trip')
+  await page.touchscreen.tap(200, 60)
+  await shopper.finish(shopper.button('Discard'))
+  await expect(shopper.text('No lists yet')).toBeVisible()
+})
+
 test('a double tap on Save makes one list and taps nothing behind the sheet', async ({
   shopper,
   page,

@@ -32,6 +32,10 @@ textarea {
 }
 
 /* The browser's counterpart of maxFontSizeMultiplier. */
+.limited-text input {
+  font-size: var(--text-base);
+}
+
 .limited-text {
   --text-xs: min(0.75rem, 15px);
   --text-sm: min(0.875rem, 17.5px);

@@ -56,6 +56,14 @@ describe('the screen', () => {
     expect([has('bulk-valid'), disk.dump().items.length]).toEqual([false, 1])
   })
 
+  test('a line typed under a pasted checklist is still there on return', async () => {
+    await paste(['☐ Milk', 'eggs'])
+    await tap('bulk-submit')
+    await menu('bulk-add')
+    await tap('bulk-skipped')
+    expect(box()).toBe('eggs')
+  })
+
   test('a tap includes a skipped line, and a tap settles a price per gram', async () => {
     await paste(['# Saturday', '500 g tomatoes @ 2.99'])
     expect(text('bulk-valid')).toContain('$1,495.00')

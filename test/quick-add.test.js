@@ -74,5 +74,7 @@ test('a bare price for grams asks what it is per', async () => {
 test('a bad line says why and stays in the box', async () => {
   await startTrip('', ['2 kg'])
   expect(screen.getByText('The item needs a name')).toBeOnTheScreen()
+  await tap('back')
+  await tap('list-card')
   expect([box(), rows()]).toEqual(['2 kg', []])
 })

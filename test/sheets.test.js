@@ -104,6 +104,8 @@ test('a unit can be added from the item sheet, but not twice', async () => {
   await tapLabel('Save unit')
   expect(errors()).toEqual(['“kg” already exists'])
   await type('new-unit', 'jars')
+  await fillItem({ name: 'Jam' })
+  expect(errors()).toEqual(['Tap the tick to add this, or the cross to drop it'])
   await tapLabel('Save unit')
   await fillItem({ name: 'Jam', quantity: '2' })
   expect(rows()).toEqual(['2 jars Jam no price'])

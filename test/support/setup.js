@@ -36,7 +36,7 @@ jest.mock('uniwind', () => {
   const uniwind = jest.requireActual('uniwind')
   const { TOKENS } = require('./tokens')
   const useCSSVariable = (name) => TOKENS[uniwind.useUniwind().theme][name.replace('--color-', '')]
-  return { ...uniwind, useCSSVariable, withUniwind: (component) => component }
+  return { ...uniwind, useCSSVariable }
 })
 
 // expo-router's test library forces Reanimated's stock mock, which lacks what the lists call.

@@ -9,13 +9,13 @@ export type Basis = (typeof BASES)[number]
 
 const UNITS_IN = { unit: 1, kg: 1000, '100g': 100, lb: 16 }
 const LABELS = { kg: 'per kg', '100g': 'per 100 g', lb: 'per lb', all: 'for all' }
-const SINGULARS: Record<string, string> = {
-  pcs: 'unit',
-  lbs: 'lb',
-  liters: 'liter',
-  boxes: 'box',
-  packs: 'pack',
-}
+const SINGULARS = new Map([
+  ['pcs', 'unit'],
+  ['lbs', 'lb'],
+  ['liters', 'liter'],
+  ['boxes', 'box'],
+  ['packs', 'pack'],
+])
 
 export function basesFor(unitId: string): Basis[] {
   if (unitId === UNIT_IDS.g) return ['kg', '100g', 'unit', 'all']
@@ -29,7 +29,7 @@ export function usualBasis(unitId: string): Basis {
 export function basisLabel(basis: Basis, unit: Unit | undefined): string {
   if (basis !== 'unit') return LABELS[basis]
   const label = unit?.label ?? 'unit'
-  return `per ${Object.hasOwn(SINGULARS, label) ? SINGULARS[label] : label}`
+  return `per ${SINGULARS.get(label) ?? label}`
 }
 
 /** How much of the item one typed price buys. */

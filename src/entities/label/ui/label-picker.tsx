@@ -1,34 +1,39 @@
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
+import { useController, useFormContext } from 'react-hook-form'
 
 import { useLedger } from '@/shared/storage'
 import { Button, IconButton } from '@/shared/ui/button'
-import { InputField, PickerField, useSingleRun } from '@/shared/ui/form'
+import { FormInput, PickerField, useSingleRun } from '@/shared/ui/form'
 
 import { addLabel } from '../model/label-actions'
 import { LABEL_KINDS, labelProblem, useLabels, type LabelKind } from '../model/labels'
 
 interface LabelPickerProps {
   kind: LabelKind
+  /** The form field that holds a new label while it is typed, and is null otherwise. */
+  draftName: string
   value: string
   onChange: (id: string) => void
 }
 
 /** A new label is typed in place: a second sheet would replace the form being filled in. */
-export function LabelPicker({ kind, value, onChange }: LabelPickerProps): ReactElement {
+export function LabelPicker({ kind, draftName, value, onChange }: LabelPickerProps): ReactElement {
   const ledger = useLedger()
   const options = useLabels(kind)
   const singleRun = useSingleRun()
-  const [draft, setDraft] = useState<{ text: string; error?: string } | null>(null)
+  const { setError } = useFormContext()
+  const { field } = useController<Record<string, string | null>>({ name: draftName })
+  const { value: draft, onChange: setDraft } = field
   const { title, addText } = LABEL_KINDS[kind]
 
-  if (!draft) {
+  if (draft === null) {
     return (
       <PickerField
         label={title}
         testID={`field-${kind}`}
         options={options}
         value={value}
-        after={<Button variant="plain" label={addText} onPress={() => setDraft({ text: '' })} />}
+        after={<Button variant="plain" label={addText} onPress={() => setDraft('')} />}
         onChange={onChange}
       />
     )
@@ -36,23 +41,21 @@ export function LabelPicker({ kind, value, onChange }: LabelPickerProps): ReactE
 
   const handleAdd = (): Promise<void> =>
     singleRun(async () => {
-      const error = labelProblem(ledger.store.getState(), kind, draft.text)
-      if (error) return setDraft({ ...draft, error })
-      const plan = await ledger.perform(addLabel(kind, draft.text))
+      const message = labelProblem(ledger.store.getState(), kind, draft)
+      if (message) return setError(draftName, { message })
+      const plan = await ledger.perform(addLabel(kind, draft))
       if (!plan?.createdId) return
       onChange(plan.createdId)
       setDraft(null)
     })
 
   return (
-    <InputField
+    <FormInput
+      name={draftName}
       label={`New ${kind}`}
       testID={`new-${kind}`}
       autoFocus
       autoCapitalize={kind === 'unit' ? 'none' : 'sentences'}
-      value={draft.text}
-      error={draft.error}
-      onChangeText={(text) => setDraft({ text })}
       onSubmitEditing={handleAdd}
       after={
         <>

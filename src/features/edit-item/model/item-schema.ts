@@ -2,10 +2,18 @@ import * as z from 'zod/mini'
 
 import { priceDefaults, pricingSchema, toPricing, type PriceValues } from '@/entities/item'
 import { ONE, type MoneyStyle } from '@/shared/lib/money'
-import { TEXT_LIMITS, textSchema, tidyText } from '@/shared/lib/text'
+import { TEXT_LIMITS, problemSchema, textSchema, tidyText } from '@/shared/lib/text'
 import { UNIT_IDS, type LineFields } from '@/shared/storage'
 
+const labelDraft = z.nullable(
+  problemSchema((text) =>
+    text.trim() ? 'Tap the tick to add this, or the cross to drop it' : undefined,
+  ),
+)
+
 const details = z.object({
+  newUnit: labelDraft,
+  newCategory: labelDraft,
   name: textSchema(TEXT_LIMITS.itemName),
   categoryId: z.nullable(z.string()),
   aisle: textSchema(TEXT_LIMITS.aisle),
@@ -30,7 +38,15 @@ export function itemSchema(style: MoneyStyle): z.ZodMiniType<ItemValues, ItemVal
 
 export function itemDefaults(style: MoneyStyle, line = BLANK): ItemValues {
   const { name, categoryId, aisle, note } = line
-  return { name, categoryId, aisle: aisle ?? '', note: note ?? '', ...priceDefaults(line, style) }
+  return {
+    name,
+    categoryId,
+    aisle: aisle ?? '',
+    note: note ?? '',
+    newUnit: null,
+    newCategory: null,
+    ...priceDefaults(line, style),
+  }
 }
 
 export function toLineFields(values: ItemValues, style: MoneyStyle): LineFields | null {

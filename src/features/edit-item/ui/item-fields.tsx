@@ -23,7 +23,7 @@ export function ItemFields({ owner, id, style }: ItemFieldsProps): ReactElement 
   return (
     <>
       <FormInput name="name" label="Name" testID="field-name" autoFocus={!id} />
-      <LabelPicker kind="unit" value={unitId} onChange={handleUnit} />
+      <LabelPicker kind="unit" draftName="newUnit" value={unitId} onChange={handleUnit} />
       <FieldRow>
         <QuantityInput testID="field-quantity" />
         <PriceInput style={style} testID="field-price" />
@@ -32,6 +32,7 @@ export function ItemFields({ owner, id, style }: ItemFieldsProps): ReactElement 
       <CostPreview owner={owner} id={id} style={style} />
       <LabelPicker
         kind="category"
+        draftName="newCategory"
         value={category.value ?? CATEGORY_IDS.Other}
         onChange={category.onChange}
       />

@@ -51,7 +51,7 @@ export function BulkForm({ id, currency }: { id: string; currency: string }): Re
     const drafts = valid.map((fields) => ({ ...fields, categoryId: index.categoryOf(fields.name) }))
     if (!(await ledger.perform(addLines({ kind: 'list', id }, drafts)))) return
     const needsMore = isOverLimit || paste.lines.some((line) => line.kind === 'invalid')
-    edit(() => (needsMore ? leftoverText(paste) : ''))
+    edit(() => leftoverText(paste))
     if (!needsMore) return goBack()
     showToast(isOverLimit ? OVER_LIMIT : `Added ${drafts.length}. The other lines are still here.`)
   }

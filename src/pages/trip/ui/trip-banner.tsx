@@ -11,7 +11,7 @@ import { Button } from '@/shared/ui/button'
 import { useSingleRun } from '@/shared/ui/form'
 import { goBack } from '@/shared/ui/screen'
 import type { MenuEntry } from '@/shared/ui/sheet'
-import { LimitedText, Text } from '@/shared/ui/text'
+import { LimitedText, Text, useAnnounce } from '@/shared/ui/text'
 import { paletteOf } from '@/shared/ui/theme'
 import { listCommands } from '@/widgets/list-menu'
 
@@ -29,6 +29,7 @@ interface BannerProps {
 
 // It takes room under the rows instead of covering them, so the last row stays in reach.
 function Banner({ list, title, detail, command, testID }: BannerProps): ReactElement {
+  useAnnounce(`${title}. ${detail}`)
   const singleRun = useSingleRun()
   const isLong = detail.length > LONG_DETAIL
   const { tint } = paletteOf(list.paletteId)

@@ -1,14 +1,21 @@
 import {
+  AndroidHaptics,
   ImpactFeedbackStyle,
   NotificationFeedbackType,
   impactAsync,
   notificationAsync,
+  performAndroidHapticsAsync,
 } from 'expo-haptics'
+import { Platform } from 'react-native'
 
 const CUES = {
   check: () => impactAsync(ImpactFeedbackStyle.Medium),
   uncheck: () => impactAsync(ImpactFeedbackStyle.Soft),
-  drop: () => impactAsync(ImpactFeedbackStyle.Rigid),
+  // Android plays Rigid and Medium alike.
+  drop: () =>
+    Platform.OS === 'android'
+      ? performAndroidHapticsAsync(AndroidHaptics.Context_Click)
+      : impactAsync(ImpactFeedbackStyle.Rigid),
   delete: () => impactAsync(ImpactFeedbackStyle.Heavy),
   near: () => notificationAsync(NotificationFeedbackType.Warning),
   over: () => notificationAsync(NotificationFeedbackType.Error),

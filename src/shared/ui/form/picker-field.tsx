@@ -1,9 +1,10 @@
 import { Picker } from '@react-native-picker/picker'
-import { useState, type ReactElement, type ReactNode } from 'react'
+import { useRef, useState, type ReactElement, type ReactNode } from 'react'
 import { Keyboard, Platform, View } from 'react-native'
 
 import { Touchable } from '../button'
 import { Icon } from '../icon'
+import { useReveal } from '../sheet'
 import { Text } from '../text'
 import { useColor } from '../theme'
 import { Field } from './field'
@@ -23,6 +24,8 @@ const COVER = { position: 'absolute', width: '100%', height: '100%', opacity: 0 
 export function PickerField(props: PickerFieldProps): ReactElement {
   const { label, testID, options, value, after, onChange } = props
   const [isWheelShown, setWheelShown] = useState(false)
+  const wheel = useRef<View>(null)
+  const reveal = useReveal()
   const ink = useColor('ink')
   const hasWheel = Platform.OS === 'ios'
   const chosen = options.find((option) => option.id === value)?.name
@@ -53,6 +56,7 @@ export function PickerField(props: PickerFieldProps): ReactElement {
 
   const handleUnfold = (): void => {
     Keyboard.dismiss()
+    reveal(null)
     setWheelShown(!isWheelShown)
   }
 
@@ -77,7 +81,11 @@ export function PickerField(props: PickerFieldProps): ReactElement {
         </View>
         {after}
       </View>
-      {isWheelShown && picker}
+      {isWheelShown && (
+        <View ref={wheel} collapsable={false} onLayout={() => reveal(wheel.current)}>
+          {picker}
+        </View>
+      )}
     </Field>
   )
 }

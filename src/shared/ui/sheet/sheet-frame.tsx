@@ -11,7 +11,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react'
-import { View } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useBackButton } from '@/shared/device/back-button'
@@ -64,9 +64,11 @@ export function SheetFrame({ canSwipeAway, onDismiss, children }: SheetFrameProp
         accessibilityLabel={null}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
-        pressBehavior={0}
-        onPress={onDismiss}
-      />
+        // The library's own press would move the sheet behind the keyboard.
+        pressBehavior="none"
+      >
+        <Pressable aria-hidden tabIndex={-1} className="flex-1" onPress={onDismiss} />
+      </BottomSheetBackdrop>
     ),
     [onDismiss],
   )

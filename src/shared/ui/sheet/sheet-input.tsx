@@ -8,11 +8,8 @@ import {
   type Ref,
 } from 'react'
 import type { TextInputProps } from 'react-native'
-import { withUniwind } from 'uniwind'
 
 import { useSheet } from './sheet-store'
-
-const StyledInput = withUniwind(BottomSheetTextInput)
 
 export interface SheetInputProps extends TextInputProps {
   ref?: Ref<{ focus: () => void }>
@@ -28,5 +25,5 @@ export function SheetInput({ ref, autoFocus, ...inputProps }: SheetInputProps): 
     if (autoFocus && isOpen) input.current?.focus()
   }, [autoFocus, isOpen])
 
-  return <StyledInput ref={input} {...inputProps} />
+  return <BottomSheetTextInput ref={input} {...inputProps} />
 }

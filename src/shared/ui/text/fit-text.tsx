@@ -3,9 +3,6 @@ import { View } from 'react-native'
 
 import { Text } from './text'
 
-// A little over the mean width of Outfit's bold figures, letters and separators.
-const CHARACTER_EMS = 0.56
-
 interface FitTextProps {
   text: string
   size: number
@@ -13,10 +10,18 @@ interface FitTextProps {
   testID?: string
 }
 
+// Outfit's bold widths, rounded up. Anything else, such as a currency symbol, may be full-width.
+function widthInEms(text: string): number {
+  return Array.from(text).reduce(
+    (sum, char) => sum + (/[.,\sfilt]/.test(char) ? 0.36 : /[\da-z$€£¥]/.test(char) ? 0.63 : 1.1),
+    0,
+  )
+}
+
 /** One line that shrinks to fit, so a growing figure never changes the height around it. */
 export function FitText({ text, size, className, testID }: FitTextProps): ReactElement {
   const [width, setWidth] = useState(0)
-  const fontSize = Math.min(size, Math.floor(width / (text.length * CHARACTER_EMS)) || size)
+  const fontSize = Math.min(size, Math.floor(width / widthInEms(text)) || size)
   return (
     <View className="flex-1" onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       <Text
@@ -24,7 +29,6 @@ export function FitText({ text, size, className, testID }: FitTextProps): ReactE
         testID={testID}
         className={className}
         allowFontScaling={false}
-        adjustsFontSizeToFit
         numberOfLines={1}
         style={{ fontSize, lineHeight: Math.round(size * 1.25), fontVariant: ['tabular-nums'] }}
       >

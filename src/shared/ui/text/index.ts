@@ -1,4 +1,5 @@
 export { FitText } from './fit-text'
 export { LimitedText, TEXT_SCALE_LIMIT } from './limited-text'
 export { isTextLarge } from './large-text'
+export { useAnnounce } from './use-announce'
 export { Text } from './text'

@@ -4,18 +4,21 @@ import { useReorderableDrag } from 'react-native-reorderable-list'
 
 import { Icon } from '@/shared/ui/icon'
 
+import { canStartDrag } from './list-platform'
+
 // React Native Web waits 50 ms before a press begins unless told otherwise.
 const AT_ONCE = { delayPressIn: 0 }
 
 /** Hidden from screen readers, which get Move up and Move down on the row. */
 export function DragHandle(): ReactElement {
+  const startDrag = useReorderableDrag()
   return (
     <Pressable
       aria-hidden
       tabIndex={-1}
       testID="item-drag"
       className="w-12 items-center justify-center select-none active:opacity-60 web:touch-none!"
-      onPressIn={useReorderableDrag()}
+      onPressIn={() => canStartDrag() && startDrag()}
       {...AT_ONCE}
     >
       <Icon name="reorder-two-outline" className="text-outline" />

@@ -25,7 +25,11 @@ export function GroupedItems(props: GroupedItemsProps): ReactElement {
 
   if (rows.length === 0) {
     return (
-      <ScrollView className="flex-1" contentContainerClassName="grow">
+      <ScrollView
+        className="flex-1"
+        contentContainerClassName="grow"
+        keyboardShouldPersistTaps="handled"
+      >
         {whenEmpty}
       </ScrollView>
     )

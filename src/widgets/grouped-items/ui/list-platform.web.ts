@@ -9,6 +9,10 @@ import type { ListRef, PlatformProps } from './list-platform'
 
 const NUDGES = [{ paddingRight: 0 }, { paddingRight: 0.05 }]
 
+export function canStartDrag(): boolean {
+  return true
+}
+
 function topsOf(list: ListRef): Map<HTMLElement, number> {
   const scroller = list.current?.getScrollableNode() as HTMLElement | undefined
   const cells = [...(scroller?.firstElementChild?.children ?? [])] as HTMLElement[]

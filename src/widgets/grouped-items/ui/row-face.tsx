@@ -102,14 +102,16 @@ export function RowFace(props: RowFaceProps): ReactElement {
             </Text>
           </Touchable>
           {isTooDear && (
-            <Text
-              variant="caption"
-              testID="item-too-dear"
-              allowFontScaling={false}
-              className="pointer-events-none absolute right-0 bottom-0.5 text-[12px] text-warn"
-            >
-              won’t fit
-            </Text>
+            <View className="pointer-events-none absolute right-0 bottom-0.5">
+              <Text
+                variant="caption"
+                testID="item-too-dear"
+                allowFontScaling={false}
+                className="text-[12px] text-warn"
+              >
+                won’t fit
+              </Text>
+            </View>
           )}
         </View>
       </View>

@@ -27,8 +27,11 @@ export function RowList({ rows, header }: { rows: Row[]; header?: ReactElement }
   const reveal = useRevealAdded(arrangement)
   const platform = usePlatformProps(reveal.ref, rows)
 
-  const handleTouch = (event: GestureResponderEvent): void =>
+  const handleTouch = (event: GestureResponderEvent): void => {
+    // Android reports no end for a scroll that was cancelled.
+    hold('scroll', false)
     hold('touch', event.nativeEvent.touches.length > 0)
+  }
   const handleDragStart = useCallback(() => {
     'worklet'
     scheduleOnRN(hold, 'drag', true)

@@ -48,7 +48,7 @@ function twinPrompt({ fields, hasUnit }: Valid, twin: Line, { units }: Surroundi
   const raise: Choice = { kind: 'raise', label, id: twin.id, fields: raised }
   const again: Choice = { kind: 'add', label: 'Add again', fields }
   return {
-    message: `${twin.name} is already on the list (${amountText(twin, units)})`,
+    message: `${twin.name} is already on the list (${amountText(twin, units)}${twin.checked ? ', checked' : ''})`,
     choices: addsUp && quantity <= MAX_QUANTITY ? [raise, again] : [again],
   }
 }
@@ -81,7 +81,9 @@ export function promptFor(parsed: ParsedLine, around: Surroundings): Prompt {
       choices: [...rewordings(fixes), { kind: 'add', label: 'per g', fields }],
     }
   }
-  const listed = new Map(around.lines.map((line) => [foldCase(line.name), line]))
+  // Of two lines with one name the unchecked one comes last, and so wins.
+  const byState = [...around.lines].sort((a, b) => Number(b.checked) - Number(a.checked))
+  const listed = new Map(byState.map((line) => [foldCase(line.name), line]))
   const twin = listed.get(foldCase(fields.name))
   if (twin) return twinPrompt(parsed, twin, around)
   const past = around.names.suggest(fields.name).filter(({ name }) => !listed.has(foldCase(name)))

@@ -17,13 +17,17 @@ interface QuickAddModel {
   recall: () => void
 }
 
+// Going back does not lose what was typed.
+const drafts = new Map<string, string>()
+
 export function useQuickAdd(owner: Owner, style: MoneyStyle): QuickAddModel {
+  const latest = (): string => drafts.get(owner.id) ?? ''
   const ledger = useLedger()
   const { names, read } = usePastItems(style.currency)
-  const [{ text, isSubmitted }, setBox] = useState({ text: '', isSubmitted: false })
+  const [{ text, isSubmitted }, setBox] = useState({ text: latest(), isSubmitted: false })
   // The box clears before a line is saved. A line that fails comes back once the box is free.
   const failed = useRef<string[]>([])
-  const latest = useRef('')
+
   const units = useData((data) => data.units)
   const categories = useData((data) => data.categories)
   // With an empty box a tick is of no concern here.
@@ -33,14 +37,14 @@ export function useQuickAdd(owner: Owner, style: MoneyStyle): QuickAddModel {
   const around = { lines: listed, names, units, categories, style }
 
   function type(next: string, submitted = false): void {
-    latest.current = next
+    drafts.set(owner.id, next)
     setBox({ text: next, isSubmitted: submitted })
   }
 
   async function commit(line: string, outcome: Promise<Plan | null>): Promise<void> {
     type(failed.current.shift() ?? '')
     if (await outcome) return
-    if (latest.current === '') type(line)
+    if (latest() === '') type(line)
     else failed.current.push(line)
   }
 
@@ -52,7 +56,7 @@ export function useQuickAdd(owner: Owner, style: MoneyStyle): QuickAddModel {
   }
 
   function choose(choice: Choice): void {
-    if (latest.current !== text) return
+    if (latest() !== text) return
     if (choice.kind === 'reword') return submit(choice.line)
     const outcome =
       choice.kind === 'add'
@@ -69,7 +73,7 @@ export function useQuickAdd(owner: Owner, style: MoneyStyle): QuickAddModel {
     prompt: isQuiet ? null : promptFor(parsed, around),
     isProblem: parsed?.problem !== undefined,
     type: (next) => type(next),
-    submit: () => submit(latest.current),
+    submit: () => submit(latest()),
     choose,
     recall: () => void read(),
   }

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { Button, Touchable } from '@/shared/ui/button'
 import { Icon } from '@/shared/ui/icon'
-import { Text } from '@/shared/ui/text'
+import { Text, useAnnounce } from '@/shared/ui/text'
 
 import type { Choice, Prompt } from '../model/prompt'
 
@@ -14,6 +14,7 @@ interface PromptPanelProps {
 }
 
 export function PromptPanel({ prompt, isProblem, onChoose }: PromptPanelProps): ReactElement {
+  useAnnounce(prompt.message)
   if (prompt.message) {
     return (
       <View className="gap-2 px-1 pb-2">
