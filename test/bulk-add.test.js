@@ -35,6 +35,7 @@ const itemsIn = (pasted) =>
 test.each([
   ['Windows line ends', CLEAN.replaceAll('\n', '\r\n')],
   ['old Mac line ends', CLEAN.replaceAll('\n', '\r')],
+  ['a bold heading', CLEAN.replace('Produce:', '**Produce**')],
   ['a byte-order mark', `\ufeff${CLEAN}`],
   ['no-break spaces', CLEAN.replaceAll(' ', '\u00a0')],
   ['upper case', CLEAN.toUpperCase()],

@@ -69,7 +69,7 @@ export function PriceInput({ style, testID, autoFocus }: PriceInputProps): React
         autoFocus={autoFocus}
         selectTextOnFocus
         value={shownPrice(values, style)}
-        {...(reading?.choices && { error: reading.problem })}
+        problem={reading?.choices && reading.problem}
         onChangeText={(price) => editPrice({ price })}
       />
       {reading?.choices?.map(({ label, text }) => (

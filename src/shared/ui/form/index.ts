@@ -1,6 +1,5 @@
 export { Field, FieldError, FieldRow, INPUT_CLASSES } from './field'
 export { FormInput } from './form-input'
-export { InputField } from './input-field'
 export { NameSheet } from './name-sheet'
 export { PickerField } from './picker-field'
 export { useSingleRun } from './use-single-run'

@@ -48,6 +48,9 @@ test.each([
   [['1 box of tea', 'boxes tea'], '1 boxes | tea | no price'],
   [['2 green apples'], '2 pcs | green apples | no price'],
   [['Milk @ $1.80', 'Milk @1,80 €', 'Milk@1.8', 'Milk @ 1.80 each'], '1 pcs | Milk | $1.80'],
+  [['Milk @ 1.80,', 'Milk @ 1.80 ea.'], '1 pcs | Milk | $1.80'],
+  [['1 250 g flour', '1\u202f250g flour'], 'This could be 1250 g or 1 × 250 g'],
+  [['1 × 250 g flour'], '1 pcs | 250 g flour | no price'],
   [['Milk @ 0'], '1 pcs | Milk | $0.00'],
   [
     ['500 g tomatoes @ 2.99/kg', '500 G tomatoes @ 2,99 € PER KG', '500 g tomatoes @ 0.2990/100 g'],

@@ -61,6 +61,18 @@ function withPrice(
   return { ...parsed, fields, fixes: isDoubtful ? fixes : [] }
 }
 
+/** "1 250 g flour" is 1250 g in much of Europe, and one 250 g bag elsewhere. */
+function spacedThousands(text: string, findUnit: UnitFinder): ParsedLine | undefined {
+  const [, count, size, rest = ''] = /^([1-9]\d?) ([1-9]\d\d) ?(.*)/.exec(text) ?? []
+  const isOwnUnit = findUnit(text.slice(`${count} `.length), false)
+  if (isOwnUnit || findUnit(rest, true)?.unitId !== UNIT_IDS.g) return undefined
+  const [whole, several] = [`${count}${size} g`, `${count} × ${size} g`]
+  return refuse(`This could be ${whole} or ${several}`, [
+    { label: whole, line: `${count}${size} ${rest}` },
+    { label: several, line: `${count} × ${size} ${rest}` },
+  ])
+}
+
 function parseItem(text: string, findUnit: UnitFinder, impliedUnit?: string): ParsedLine {
   const amount = splitAmount(text, findUnit)
   // Curly quotes mark a name that would otherwise read as an amount or a price.
@@ -92,6 +104,8 @@ export function createLineParser(units: ById<Unit>, style: MoneyStyle): LinePars
       return refuse('These look like spreadsheet columns. Write it as: 2 Milk @ 1.40')
     }
     const text = tidyText(bare)
+    const doubt = spacedThousands(text, findUnit)
+    if (doubt) return doubt
     const price = splitPrice(text, style.currency)
     if (!price?.number) return parseItem(price?.head ?? text, findUnit)
     const item = parseItem(price.head, findUnit, suffixUnit(price.suffix, findUnit))

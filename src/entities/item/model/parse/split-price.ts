@@ -12,7 +12,7 @@ export interface PricePart {
   suffix: string
 }
 
-const SUFFIX = /(?: ?\/.*| per .*| ?(?:each|ea\.?|for all|total))$/i
+const SUFFIX = /(?: ?\/.*| per .*| ?(?:each|ea|for all|total))$/i
 const TIME_OF_DAY = /^\d{1,2}(?::\d\d|(?:[:.]\d\d)? ?[ap]\.?m\b)/i
 
 /** Undefined unless the text after the last "@" is meant as a price. */
@@ -21,7 +21,10 @@ export function splitPrice(text: string, currency: string): PricePart | undefine
   const at = plain.lastIndexOf('@')
   const isQuoted = text.endsWith('”') && text.slice(0, at).includes('“')
   if (at < 0 || isQuoted) return undefined
-  const tail = text.slice(at + 1).trim()
+  const tail = text
+    .slice(at + 1)
+    .trim()
+    .replace(/[.,;]$/, '')
   const suffix = SUFFIX.exec(tail)?.[0] ?? ''
   const number = plainDigits(tail.slice(0, tail.length - suffix.length))
   const isPrice = /^(?:-|\p{Sc})* ?[.,]?\d/u.test(withoutCurrency(number, currency))
@@ -43,7 +46,7 @@ export function suffixUnit(suffix: string, findUnit: UnitFinder): string | undef
 export function basisOf(suffix: string, unitId: string, findUnit: UnitFinder): Basis | undefined {
   const per = perText(suffix).toLowerCase()
   const perUnit = suffixUnit(suffix, findUnit)
-  if (perUnit === unitId || /^(?:|each|ea\.?|unit)$/.test(per)) return 'unit'
+  if (perUnit === unitId || /^(?:|each|ea|unit)$/.test(per)) return 'unit'
   if (per === 'for all' || per === 'total') return 'all'
   if (unitId === UNIT_IDS.g && perUnit === UNIT_IDS.kg) return 'kg'
   if (unitId === UNIT_IDS.g && /^100 ?g$/.test(per)) return '100g'
