@@ -1,23 +1,27 @@
-import { useCallback, useState } from 'react'
+import { useCallback, useMemo, useRef, useState } from 'react'
 
-import { useLedger } from '@/shared/storage'
+import { useLedger, type PastItem } from '@/shared/storage'
 
 import { createNameIndex, type NameIndex } from './name-index'
 
-const NO_NAMES = createNameIndex([], '')
-
-/** The shopper's earlier items, empty until `read` is called. */
-export function usePastItems(currency: string): {
+interface PastItems {
   names: NameIndex
   read: () => Promise<NameIndex>
-} {
+}
+
+/** The shopper's earlier items. They are read at the first call of `read`, once for a screen. */
+export function usePastItems(currency: string): PastItems {
   const ledger = useLedger()
-  const [names, setNames] = useState(NO_NAMES)
+  const [items, setItems] = useState<PastItem[]>([])
+  // Derived, so that a change of the list's currency takes the old prices away.
+  const names = useMemo(() => createNameIndex(items, currency), [items, currency])
+  const reading = useRef<Promise<PastItem[] | undefined>>(null)
   const read = useCallback(async () => {
-    const past = await ledger.query((repository) => repository.readPastItems())
-    const index = createNameIndex(past ?? [], currency)
-    setNames(index)
-    return index
+    reading.current ??= ledger.query((repository) => repository.readPastItems())
+    const past = await reading.current
+    if (past) setItems(past)
+    else reading.current = null
+    return createNameIndex(past ?? [], currency)
   }, [ledger, currency])
   return { names, read }
 }

@@ -1,7 +1,7 @@
-import { useCallback, useDeferredValue, useEffect, useMemo, useRef, type ReactElement } from 'react'
+import { useCallback, useDeferredValue, useEffect, useMemo, type ReactElement } from 'react'
 import { TextInput, View } from 'react-native'
 
-import { addLines, createLineParser, usePastItems, type NameIndex } from '@/entities/item'
+import { addLines, createLineParser, usePastItems } from '@/entities/item'
 import { useMoneyStyle } from '@/entities/preference'
 import { readClipboard } from '@/shared/device/clipboard'
 import { cn } from '@/shared/lib/cn'
@@ -26,8 +26,7 @@ export function BulkForm({ id, currency }: { id: string; currency: string }): Re
   const units = useData((data) => data.units)
   const { text, problem, edit } = useDraft(id)
   const { names, read } = usePastItems(currency)
-  const history = useRef<Promise<NameIndex>>(null)
-  useEffect(() => void (history.current = read()), [read])
+  useEffect(() => void read(), [read])
 
   const parse = useMemo(() => createLineParser(units, style), [units, style])
   const paste = useMemo(() => readPaste(text, parse), [text, parse])
@@ -47,7 +46,7 @@ export function BulkForm({ id, currency }: { id: string; currency: string }): Re
   }
 
   const handleSubmit = async (): Promise<void> => {
-    const index = (await history.current) ?? names
+    const index = await read()
     const drafts = valid.map((fields) => ({ ...fields, categoryId: index.categoryOf(fields.name) }))
     if (!(await ledger.perform(addLines({ kind: 'list', id }, drafts)))) return
     const needsMore = isOverLimit || paste.lines.some((line) => line.kind === 'invalid')
