@@ -47,6 +47,14 @@ test('without WebGL the figures still show', async ({ shopper, page }) => {
   await expect(shopper.id('budget-status')).toHaveText('$5.00 left')
 })
 
+test('holding a card with a mouse opens its menu and not the list', async ({ shopper }) => {
+  await shopper.newList('Trip')
+  await shopper.id('back').tap()
+  await shopper.card('Trip').click({ delay: 900 })
+  await shopper.finish(shopper.button('Duplicate'))
+  await expect(shopper.id('card-name')).toHaveText(['Trip copy', 'Trip'])
+})
+
 test('a second tab says why it cannot open the lists', async ({ shopper, context }) => {
   const second = await context.newPage()
   await second.goto(shopper.page.url())

@@ -121,6 +121,22 @@ test('quick add keeps the keyboard up and brings the new row into view', async (
   await expect(shopper.id('quick-add')).toBeFocused()
 })
 
+test('in the room that a keyboard leaves on a small phone, fields and Save stay in view', async ({
+  shopper,
+  page,
+}) => {
+  await shopper.newList('Trip', '20')
+  await shopper.quickAdd('Tea @ 2')
+  await page.setViewportSize({ width: 320, height: 300 })
+  await shopper.id('quick-add').fill('tea')
+  await expect(shopper.button('Add again')).toBeInViewport({ ratio: 1 })
+  await expect(shopper.id('quick-add')).toBeInViewport({ ratio: 1 })
+  await shopper.open(shopper.id('add-item'))
+  await shopper.id('field-note').focus()
+  await expect(shopper.id('field-note')).toBeInViewport({ ratio: 1 })
+  await expect(shopper.id('item-save')).toBeInViewport({ ratio: 1 })
+})
+
 test('a tap outside a sheet closes it, and asks first if something was typed', async ({
   shopper,
   page,

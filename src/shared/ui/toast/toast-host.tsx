@@ -5,7 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { LimitedText, Text } from '../text'
 import { hideToast, useToast } from './toast-store'
 
-const TOAST_MS = 3500
+function readingMs(message: string): number {
+  return 1500 + 55 * message.length
+}
 
 /** Over the title, clear of the rows, the keyboard and a sheet's buttons. Touches pass through. */
 export function ToastHost(): ReactElement | null {
@@ -13,7 +15,7 @@ export function ToastHost(): ReactElement | null {
   const top = useSafeAreaInsets().top + 4
 
   useEffect(() => {
-    const timer = toast ? setTimeout(hideToast, TOAST_MS) : undefined
+    const timer = toast ? setTimeout(hideToast, readingMs(toast.message)) : undefined
     return () => clearTimeout(timer)
   }, [toast])
   useEffect(() => hideToast, [])

@@ -13,6 +13,8 @@ import { paletteOf } from '@/shared/ui/theme'
 
 import { CardTotals } from './card-totals'
 
+const HOLD_MS = 400
+
 interface ListCardProps {
   list: ShoppingList
   onMenu: (list: ShoppingList) => void
@@ -26,7 +28,7 @@ export const ListCard = memo(function ListCard({ list, onMenu }: ListCardProps):
       Gesture.LongPress()
         .withTestId(`hold-${list.name}`)
         .runOnJS(true)
-        .minDuration(400)
+        .minDuration(HOLD_MS)
         .onBegin(() => setHeld(false))
         .onStart(() => {
           setHeld(true)
@@ -47,6 +49,9 @@ export const ListCard = memo(function ListCard({ list, onMenu }: ListCardProps):
           testID="list-card"
           className={cn('gap-2 rounded-3xl p-5', palette.tint)}
           onPress={() => router.navigate(`/list/${list.id}`)}
+          // Having a handler keeps a long press from also counting as a press.
+          onLongPress={() => undefined}
+          delayLongPress={HOLD_MS}
         >
           <View className="flex-row items-center gap-2.5 pr-8">
             <View className={cn('size-3 rounded-full', palette.solid)} />

@@ -31,7 +31,8 @@ export function SpendHeader(props: SpendHeaderProps): ReactElement | null {
   const ledger = useLedger()
   const tally = useDataInView((data) => tallyOf(data, owner))
   const standing = standingOf(tally, budget)
-  const box = cn('mx-3 mb-1 gap-1 rounded-3xl px-4 pt-2 pb-3', palette.tint)
+  // On a small phone it gives way to the keyboard, so that quick add stays above it.
+  const box = cn('mx-3 mb-1 shrink overflow-hidden gap-1 rounded-3xl px-4 pt-2 pb-3', palette.tint)
 
   if (!hasMoney(tally, budget)) {
     if (tally.count === 0) return null
