@@ -1,4 +1,5 @@
 import { useEffect, useLayoutEffect, useRef, useState } from 'react'
+import type { ViewStyle } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 
 import { MOTION_MS } from '@/shared/ui/theme'
@@ -7,7 +8,9 @@ import { useBoard } from '../model/board'
 import type { Row } from '../model/rows'
 import type { ListRef, PlatformProps } from './list-platform'
 
-const NUDGES = [{ paddingRight: 0 }, { paddingRight: 0.05 }]
+// As a flex column, the browser would lay out every row again when one of them changes.
+const STACKED = { display: 'block' } as unknown as ViewStyle
+const NUDGES = [0, 0.05].map((paddingRight) => ({ ...STACKED, paddingRight }))
 
 export function canStartDrag(): boolean {
   return true
