@@ -1,3 +1,4 @@
+export { BLANK_LINE } from './model/blank-line'
 export { createGrouping, groupLines, type Grouping, type LineGroup } from './model/grouping'
 export {
   addLines,

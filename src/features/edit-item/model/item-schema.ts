@@ -1,9 +1,15 @@
 import * as z from 'zod/mini'
 
-import { priceDefaults, pricingSchema, toPricing, type PriceValues } from '@/entities/item'
-import { ONE, type MoneyStyle } from '@/shared/lib/money'
+import {
+  BLANK_LINE,
+  priceDefaults,
+  pricingSchema,
+  toPricing,
+  type PriceValues,
+} from '@/entities/item'
+import type { MoneyStyle } from '@/shared/lib/money'
 import { TEXT_LIMITS, problemSchema, textSchema, tidyText } from '@/shared/lib/text'
-import { UNIT_IDS, type LineFields } from '@/shared/storage'
+import type { LineFields } from '@/shared/storage'
 
 const labelDraft = z.nullable(
   problemSchema((text) =>
@@ -22,21 +28,11 @@ const details = z.object({
 
 export type ItemValues = z.infer<typeof details> & PriceValues
 
-const BLANK: LineFields = {
-  name: '',
-  quantity: ONE,
-  unitId: UNIT_IDS.pcs,
-  unitPrice: null,
-  categoryId: null,
-  aisle: null,
-  note: null,
-}
-
 export function itemSchema(style: MoneyStyle): z.ZodMiniType<ItemValues, ItemValues> {
   return z.intersection(details, pricingSchema(style))
 }
 
-export function itemDefaults(style: MoneyStyle, line = BLANK): ItemValues {
+export function itemDefaults(style: MoneyStyle, line = BLANK_LINE): ItemValues {
   const { name, categoryId, aisle, note } = line
   return {
     name,

@@ -2,6 +2,7 @@ import { ONE, priceField, readNumber, type MoneyStyle } from '@/shared/lib/money
 import { TEXT_LIMITS, textProblem, tidyText } from '@/shared/lib/text'
 import { UNIT_IDS, type ById, type LineFields, type Unit } from '@/shared/storage'
 
+import { BLANK_LINE } from '../blank-line'
 import { toUnitPrice } from '../price-basis'
 import { readQuantity } from '../price-form'
 import { stripMarkers } from './markers'
@@ -64,6 +65,7 @@ function withPrice(
 /** "1 250 g flour" is 1250 g in much of Europe, and one 250 g bag elsewhere. */
 function spacedThousands(text: string, findUnit: UnitFinder): ParsedLine | undefined {
   const [, count, size, rest = ''] = /^([1-9]\d?) ([1-9]\d\d) ?(.*)/.exec(text) ?? []
+  if (!count) return undefined
   const isOwnUnit = findUnit(text.slice(`${count} `.length), false)
   if (isOwnUnit || findUnit(rest, true)?.unitId !== UNIT_IDS.g) return undefined
   const [whole, several] = [`${count}${size} g`, `${count} × ${size} g`]
@@ -88,8 +90,7 @@ function parseItem(text: string, findUnit: UnitFinder, impliedUnit?: string): Pa
     : { value: ONE }
   if (quantity.value === undefined) return refuse(`Quantity: ${quantity.problem}`)
 
-  const blank = { unitPrice: null, categoryId: null, aisle: null, note: null }
-  const fields = { name, quantity: quantity.value, unitId, ...blank }
+  const fields = { ...BLANK_LINE, name, quantity: quantity.value, unitId }
   return { fields, hasQuantity, hasUnit: givenUnit !== undefined, fixes: [] }
 }
 
