@@ -46,6 +46,11 @@ test.each([
   expect(itemsIn(variant)).toEqual(itemsIn(CLEAN))
 })
 
+test('one huge line of marks is refused as too long', () => {
+  const lines = [':', '**', ' ', '#', '1.'].map((mark) => `[${mark.repeat(99_000 / mark.length)}x`)
+  expect(lines.flatMap(itemsIn)).toEqual(Array(5).fill('invalid'))
+})
+
 describe('the screen', () => {
   beforeEach(() => startTrip('20'))
 

@@ -23,7 +23,7 @@ export interface Paste {
 }
 
 const LINE_END = /\r\n|[\n\r\v\u0085\u2028\u2029]/
-const HEADING_MARKS = /^#+\s+|(?:[:：]|\*\*)+$/g
+const HEADING_MARKS = /^#+\s+|(?:[:：]|\*\*){1,4}$/g
 
 export function readPaste(text: string, parse: LineParser): Paste {
   const filled = text

@@ -1,7 +1,7 @@
 import { removeInvisible } from '@/shared/lib/text'
 
 const BULLET = /[-–—•*◦▪▫·‣⁃●○■・\uf0b7]\ufe0f?|\+\s/.source
-const BOX = /\[\s*[xX✓✔]?\s*\]|[☐☑☒□✓✔✅⬜]\ufe0f?/.source
+const BOX = /\[\s*(?:[xX✓✔]\s*)?\]|[☐☑☒□✓✔✅⬜]\ufe0f?/.source
 const NUMBERING = /\d{1,3}[.)](?=\s|\p{L}|$)/u.source
 const MARKERS = new RegExp(`^(?:[\\s\\u200c\\u200d]|${BULLET}|${BOX}|${NUMBERING})+`, 'u')
 
