@@ -101,6 +101,9 @@ test('a drag reorders within the group, also after rows have sunk, and lasts', a
     })
   await expect.poll(drawnOrder).toBe(true)
 
+  // Writes are saved in order, and a sheet closes only once its own is saved.
+  await shopper.openPad('Milk')
+  await shopper.finish(shopper.id('pad-save'))
   await page.reload()
   await expectRows(shopper, ['Milk', 'D', 'C', 'B', 'A'])
 })
